@@ -1,0 +1,1 @@
+export const RATING_INTERVAL_MINUTES = 5;

@@ -1,0 +1,11 @@
+export const FOCUS_AREAS = [
+  "anxiety",
+  "ocd",
+  "depression",
+  "adhd",
+  "insomnia",
+  "pain",
+  "eating",
+  "cravings",
+  "trackerStress",
+];

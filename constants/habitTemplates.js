@@ -1,0 +1,35 @@
+/** The text of each template is in locales/<language>/habitTemplates.json under its id. */
+export const HABIT_TEMPLATES = [
+  {
+    id: "walk",
+    icon: "footprints",
+    color: "progress",
+    focusAreas: ["depression", "anxiety", "trackerStress"],
+  },
+  { id: "read", icon: "book", color: "therapy", focusAreas: ["trackerStress", "insomnia"] },
+  { id: "reachOut", icon: "message", color: "calm", focusAreas: ["depression", "cravings"] },
+  { id: "stretch", icon: "stretch", color: "warning", focusAreas: ["pain"] },
+  { id: "breathe", icon: "wind", color: "calm", focusAreas: ["anxiety", "pain"] },
+  { id: "worryTime", icon: "pen", color: "therapy", focusAreas: ["anxiety", "insomnia"] },
+  { id: "delayRitual", icon: "timer", color: "therapy", focusAreas: ["ocd"] },
+  { id: "faceFear", icon: "mountain", color: "bronze", focusAreas: ["ocd", "anxiety"] },
+  { id: "windDown", icon: "moon", color: "therapy", focusAreas: ["insomnia", "adhd"] },
+  { id: "daylight", icon: "sun", color: "warning", focusAreas: ["insomnia", "depression"] },
+  { id: "planDay", icon: "checklist", color: "calm", focusAreas: ["adhd"] },
+  { id: "tidy", icon: "home", color: "silver", focusAreas: ["adhd", "depression"] },
+  { id: "rest", icon: "sprout", color: "progress", focusAreas: ["pain", "trackerStress"] },
+  { id: "mealCheckIn", icon: "meal", color: "bronze", focusAreas: ["eating"] },
+  {
+    id: "kindWord",
+    icon: "heart",
+    color: "warning",
+    focusAreas: ["eating", "trackerStress", "ocd"],
+  },
+  { id: "eveningPlan", icon: "waves", color: "calm", focusAreas: ["cravings"] },
+  {
+    id: "enjoy",
+    icon: "music",
+    color: "therapy",
+    focusAreas: ["depression", "cravings", "eating"],
+  },
+];
