@@ -1,0 +1,3 @@
+import { createNullableField, timestampField } from "../fields";
+
+export const backupSettingsShape = { lastBackupAt: createNullableField(timestampField) };

@@ -1,0 +1,3 @@
+import { z } from "zod";
+
+export const lessonSettingsShape = { readLessonIds: z.array(z.string()).default([]) };

@@ -1,0 +1,12 @@
+import { z } from "zod";
+import { createIntegerField, idField, optionalTextField, timestampField } from "../fields";
+
+export const mealEntrySchema = z.object({
+  id: idField,
+  at: timestampField,
+  kind: z.enum(["meal", "snack"]),
+  satietyBefore: createIntegerField(0, 10),
+  satietyAfter: createIntegerField(0, 10),
+  mood: createIntegerField(1, 5),
+  note: optionalTextField,
+});

@@ -1,0 +1,3 @@
+import { z } from "zod";
+
+export const suggestionSettingsShape = { dismissedSuggestionIds: z.array(z.string()).default([]) };

@@ -1,0 +1,11 @@
+import { putDocument, putRecord } from "./changes";
+import { createHabitRecord } from "./habits";
+
+/** `habitValues` is null when the user skipped the first habit. */
+export function completeOnboarding(store, habitValues) {
+  const habitChanges = habitValues
+    ? [putRecord("habits", createHabitRecord(store, habitValues))]
+    : [];
+  const settings = { ...store.getState().settings, onboarded: true };
+  return store.commit([...habitChanges, putDocument("settings", settings)]);
+}
