@@ -1,0 +1,3 @@
+export function TimerAlertSettingsRow() {
+  return null;
+}

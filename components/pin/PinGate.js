@@ -1,0 +1,3 @@
+export function PinGate({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function NextStepCard() {
+  return null;
+}

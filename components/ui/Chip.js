@@ -1,0 +1,29 @@
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+import { Typography } from "./Typography";
+
+/** A short choice. `role` is "radio" or "checkbox" with `isSelected`, or "button" for a shortcut. */
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  role = "button",
+  className = "",
+  ...touchableProps
+}) {
+  const tone = isSelected ? "onAction" : "textStrong";
+  return (
+    <Touchable
+      aria-label={label}
+      {...touchableProps}
+      role={role}
+      aria-checked={role === "button" ? undefined : Boolean(isSelected)}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control px-3.5 py-2 ${isSelected ? "bg-action" : "bg-inset"} ${className}`}
+    >
+      {icon && <Icon icon={icon} size={16} tone={tone} />}
+      <Typography variant="control" weight={500} tone={tone} className="shrink">
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}

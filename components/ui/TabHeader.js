@@ -1,0 +1,17 @@
+import { View } from "react-native";
+import { Typography } from "./Typography";
+
+/** The large title of a tab. `children` are its buttons, which wrap below when space is short. */
+export function TabHeader({ title, subtitle, children }) {
+  return (
+    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 pt-1">
+      <View className="shrink">
+        <Typography variant="title" role="heading">
+          {title}
+        </Typography>
+        {subtitle && <Typography>{subtitle}</Typography>}
+      </View>
+      {children && <View className="shrink flex-row items-center gap-2">{children}</View>}
+    </View>
+  );
+}

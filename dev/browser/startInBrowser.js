@@ -1,0 +1,46 @@
+import { registerRootComponent } from "expo";
+import { TextInput } from "react-native";
+import { createApp } from "../../runtime/createApp";
+import { createRuntime } from "../../runtime/createRuntime";
+import { appInfo } from "../../services/appInfo";
+import { appState } from "../../services/appState";
+import { clock } from "../../services/clock";
+import { crypto } from "../../services/crypto";
+import { deviceLocale } from "../../services/deviceLocale";
+import { links } from "../../services/links";
+import { systemUi } from "../../services/systemUi";
+import { createStandInServices } from "../createStandInServices";
+import { applyScenarios } from "../scenarios/applyScenarios";
+import { createBrowserFileServices } from "./createBrowserFileServices";
+import { createBrowserMediaServices } from "./createBrowserMediaServices";
+import { indexedDbStorage } from "./indexedDbStorage";
+
+const SCENARIO_KEY = "scenario";
+
+// Navigation drops the query string, so the tab remembers its scenarios.
+function readScenarioNames() {
+  const queryValue = new URLSearchParams(window.location.search).get(SCENARIO_KEY);
+  if (queryValue) window.sessionStorage.setItem(SCENARIO_KEY, queryValue);
+  return (window.sessionStorage.getItem(SCENARIO_KEY) ?? "none").split(",");
+}
+
+export function startInBrowser() {
+  // The bottom sheet's text input calls this on blur, and react-native-web has only the older name.
+  TextInput.State.currentlyFocusedInput = () => null;
+
+  const services = {
+    ...createStandInServices(),
+    appInfo,
+    appState,
+    clock,
+    crypto,
+    deviceLocale,
+    links,
+    systemUi,
+    keyValueStorage: indexedDbStorage,
+    ...createBrowserFileServices(),
+    ...createBrowserMediaServices(),
+  };
+  const runtime = createRuntime(applyScenarios(services, readScenarioNames()));
+  registerRootComponent(createApp(runtime));
+}

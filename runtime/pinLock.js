@@ -1,0 +1,3 @@
+export function createPinLock() {
+  return { start: () => () => {} };
+}

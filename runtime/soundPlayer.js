@@ -1,0 +1,3 @@
+export function createSoundPlayer() {
+  return { start: () => () => {}, stopAll() {} };
+}

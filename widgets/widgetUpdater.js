@@ -1,0 +1,3 @@
+export function createWidgetUpdater() {
+  return { start: () => () => {} };
+}
