@@ -1,3 +1,10 @@
+/** `sharedDocuments` holds the `{ name, html }` of every PDF request. */
 export function createPrinterStandIn() {
-  return {};
+  const sharedDocuments = [];
+  return {
+    sharedDocuments,
+    async sharePdf(document) {
+      sharedDocuments.push(document);
+    },
+  };
 }
