@@ -18,3 +18,10 @@ jest.mock("../../runtime/routeContext", () => ({
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(DEFAULT_NOW), doNotFake: ["nextTick", "queueMicrotask"] });
 });
+
+// react-native-switch logs this warning on every toggle, and no prop prevents it.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes("`useNativeDriver` was not specified"))
+    logWarning(message, ...details);
+};

@@ -45,7 +45,10 @@ class AppDriver {
   }
 
   async enterText(label, text) {
-    await this.page.getByRole("textbox", { name: label }).last().fill(text);
+    const field = this.page.getByRole("textbox", { name: label }).last();
+    // A click waits until a sheet has stopped moving; fill does not.
+    await field.click({ trial: true });
+    await field.fill(text);
   }
 
   /** Moves the page's clock forward without firing the timers in between. */
