@@ -25,8 +25,8 @@ export function HabitSummary({ habit, detail }) {
 
   return (
     <>
-      <View className={`gap-4 ${isCompact ? "" : "flex-row items-center"}`}>
-        <View className={`gap-1 ${isCompact ? "" : "flex-1"}`}>
+      <View className={`items-center gap-4 ${isCompact ? "" : "flex-row"}`}>
+        <View className={`gap-1 ${isCompact ? "self-stretch" : "flex-1"}`}>
           <Typography variant="title" role="heading">
             {habit.name}
           </Typography>

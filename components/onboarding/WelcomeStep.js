@@ -7,6 +7,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useLanguageChoice } from "../../hooks/settings/useLanguageChoice";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { StorageNotice } from "../shell/StorageNotice";
 import { Button } from "../ui/Button";
 import { CairnMark } from "../ui/CairnMark";
@@ -25,6 +26,7 @@ const FEATURES = [
 export function WelcomeStep({ onboarding }) {
   const { t } = useTranslation("onboarding");
   const languageChoice = useLanguageChoice();
+  const isCompact = useIsCompactLayout();
   const [isLanguageOpen, setIsLanguageOpen] = useState(false);
 
   return (
@@ -53,11 +55,11 @@ export function WelcomeStep({ onboarding }) {
       </View>
       <StorageNotice />
       <View className="grow justify-center gap-3 pt-4">
-        <CairnMark size={88} />
+        <CairnMark size={isCompact ? 56 : 88} />
         <Typography variant="overline" className="pt-3">
           {t("common:appName")}
         </Typography>
-        <Typography variant="display" role="heading">
+        <Typography variant={isCompact ? "title" : "display"} role="heading">
           {t("welcome.title")}
         </Typography>
         <Typography>{t("welcome.message")}</Typography>

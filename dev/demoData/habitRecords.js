@@ -35,7 +35,7 @@ function generateLogs({ random, days }, habit, freezes) {
     .map((day) => ({
       habitId: habit.id,
       date: day.date,
-      tier: pickTier(0.1 + day.wellness * 0.7 + day.progress * 0.15 + random.next() * 0.75),
+      tier: pickTier(day.wellness * 0.6 + day.progress * 0.15 + random.next() * 0.85),
       note: random.next() < 0.08 ? random.pickItem(NOTES) : "",
       createdAt: day.getTimestamp("18:00"),
     }))

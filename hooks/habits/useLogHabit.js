@@ -13,7 +13,7 @@ export function useLogHabit(habit, pastDate) {
     const target = { habitId: habit.id, date: pastDate ?? store.refreshToday() };
     const { isChanged, previousLog } = logHabit(store, { ...target, tier });
     if (!isChanged) {
-      if (previousLog.tier !== tier) {
+      if (previousLog && previousLog.tier !== tier) {
         showToast({ message: t("toast.alreadyLogged", { tier: t(`tiers.${previousLog.tier}`) }) });
       }
       return;
