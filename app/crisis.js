@@ -1,0 +1,28 @@
+import { router } from "expo-router";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import { useTranslation } from "react-i18next";
+import { CrisisCard } from "../components/crisis/CrisisCard";
+import { IconTile } from "../components/ui/IconTile";
+import { ScreenLayout } from "../components/ui/ScreenLayout";
+import { StackHeader } from "../components/ui/StackHeader";
+import { Typography } from "../components/ui/Typography";
+import { goBack } from "../hooks/goBack";
+import { useIsCompactLayout } from "../hooks/useIsCompactLayout";
+import { useSetting } from "../hooks/useSetting";
+
+export default function CrisisScreen() {
+  const { t } = useTranslation("crisis");
+  const isOnboarded = useSetting("onboarded");
+  // On a small screen the first call button has priority over the drawing.
+  const isCompact = useIsCompactLayout();
+  const close = isOnboarded ? goBack : () => router.dismissTo("/onboarding");
+  return (
+    <ScreenLayout header={<StackHeader isClosable title={t("common:getHelpNow")} onBack={close} />}>
+      {!isCompact && <IconTile icon={LifeBuoy} tone="danger" />}
+      <Typography variant={isCompact ? "prompt" : "title"} role="heading">
+        {t("title")}
+      </Typography>
+      <CrisisCard />
+    </ScreenLayout>
+  );
+}
