@@ -11,3 +11,6 @@ export const reflectionSchema = z.object({
 });
 
 export const customPromptSchema = z.object({ id: idField, text: textField });
+
+export const reflectionFormSchema = reflectionSchema.pick({ prompt: true, answer: true });
+export const customPromptFormSchema = customPromptSchema.pick({ text: true });

@@ -1,0 +1,26 @@
+/** The built-in prompts by focus area. Each id is a key of reflections:prompts and suits any user. */
+export const PROMPT_IDS_BY_AREA = {
+  general: [
+    "betterThanExpected",
+    "smallPleasure",
+    "kindness",
+    "need",
+    "tomorrow",
+    "values",
+    "learned",
+    "connection",
+    "letGo",
+    "noticed",
+    "pastSelf",
+    "gratitude",
+  ],
+  anxiety: ["worryOutcome", "actedWhileNervous", "control", "settled"],
+  ocd: ["uncertainty", "passingThought", "freedTime", "unchecked"],
+  depression: ["effort", "lighterMoment", "friendAdvice", "formerInterest"],
+  adhd: ["starting", "absorbed", "firstStep", "preparation"],
+  insomnia: ["windDown", "parkedThought", "despiteTiredness", "morning"],
+  pain: ["pause", "energy", "comfort", "limit"],
+  eating: ["bodyAbility", "qualities", "ownRule", "selfCare"],
+  cravings: ["feelingPassed", "reason", "support", "hardMomentPlan"],
+  trackerStress: ["unmeasured", "enough", "returning", "ownSake"],
+};
