@@ -1,0 +1,24 @@
+const { test } = require("../support/test");
+
+test("rewards with months of data", async ({ app }) => {
+  const { t } = app;
+  await app.open("/rewards", "demo");
+  await app.capture("rewards");
+  await app.press(t("rewards:redeem.label", { name: "A new novel" }));
+  await app.capture("rewards-redeem");
+  await app.press(t("rewards:redeem.action"));
+  await app.press(t("rewards:history.open"));
+  await app.capture("rewards-history");
+});
+
+test("rewards on first use", async ({ app }) => {
+  const { t } = app;
+  await app.open("/rewards", "empty");
+  await app.capture("rewards-empty");
+  await app.press(t("rewards:add"));
+  await app.press(t("save"));
+  await app.capture("reward-new-errors");
+  await app.press(t("rewards:suggestions.book"));
+  await app.press(t("save"));
+  await app.capture("rewards-first");
+});
