@@ -1,12 +1,69 @@
+import { router } from "expo-router";
+import FileText from "lucide-react-native/icons/file-text";
 import { useTranslation } from "react-i18next";
+import { ActivityHeatmapCard } from "../../../components/insights/ActivityHeatmapCard";
+import { CorrelationCard } from "../../../components/insights/CorrelationCard";
+import { DistortionsCard } from "../../../components/insights/DistortionsCard";
+import { InsightsIntroduction } from "../../../components/insights/InsightsIntroduction";
+import { ScreenerTrendCards } from "../../../components/insights/ScreenerTrendCards";
+import { TimeSeriesCard } from "../../../components/insights/TimeSeriesCard";
+import { VotesCard } from "../../../components/insights/VotesCard";
+import { WeeklyReviewCard } from "../../../components/insights/WeeklyReviewCard";
+import { Button } from "../../../components/ui/Button";
 import { ScreenLayout } from "../../../components/ui/ScreenLayout";
+import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { TabHeader } from "../../../components/ui/TabHeader";
+import { useInsightsScreen } from "../../../hooks/insights/useInsightsScreen";
+
+const PERIOD_DAY_COUNTS = [30, 90, 365];
 
 export default function InsightsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation("insights");
+  const { insights, options, updateOptions, selectSeries } = useInsightsScreen();
+
   return (
     <ScreenLayout isTab>
-      <TabHeader title={t("tabs.insights")} />
+      <TabHeader title={t("common:tabs.insights")}>
+        <Button
+          isPill
+          variant="outline"
+          icon={FileText}
+          label={t("report")}
+          onPress={() => router.navigate("/report")}
+        />
+      </TabHeader>
+      {insights.hasRecords ? (
+        <>
+          <SegmentedControl
+            label={t("period.label")}
+            options={PERIOD_DAY_COUNTS.map((value) => ({ value, label: t(`period.${value}`) }))}
+            value={options.dayCount}
+            onChange={(dayCount) => updateOptions({ dayCount })}
+          />
+          <CorrelationCard
+            correlation={insights.correlation}
+            onSelectSeries={selectSeries}
+            onChangeLag={(lagDays) => updateOptions({ lagDays })}
+          />
+          <TimeSeriesCard correlation={insights.correlation} />
+          <VotesCard
+            votes={insights.votes}
+            monthsAgo={options.monthsAgo}
+            onChange={(monthsAgo) => updateOptions({ monthsAgo })}
+          />
+          <WeeklyReviewCard
+            review={insights.weeklyReview}
+            firstActiveDate={insights.heatmap.firstActiveDate}
+            weeksAgo={options.weeksAgo}
+            onChange={(weeksAgo) => updateOptions({ weeksAgo })}
+          />
+          <ActivityHeatmapCard heatmap={insights.heatmap} />
+          <ScreenerTrendCards trends={insights.screenerTrends} />
+          <DistortionsCard distortions={insights.distortions} dayCount={options.dayCount} />
+        </>
+      ) : (
+        <InsightsIntroduction />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,44 @@
+const { test } = require("../support/test");
+
+async function scrollToHeading(app, name) {
+  await app.page
+    .getByRole("heading", { name })
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: "start" }));
+}
+
+async function selectSeries(app, axis, name) {
+  const title = app.t(`insights:correlation.picker.${axis}`);
+  await app.press(app.t("insights:correlation.pickerLabel", { title, name: "" }).trim());
+  await app.press(new RegExp(`^${name}`), "radio");
+}
+
+test("insights with months of data", async ({ app }) => {
+  const { t } = app;
+  await app.open("/insights", "demo");
+  await app.capture("insights");
+  await scrollToHeading(app, t("habits:detail.heatmap"));
+  await app.capture("insights-trends");
+  await app.press(t("insights:period.30"), "radio");
+  await app.press(t("insights:correlation.lag.nextDay"), "radio");
+  await app.capture("insights-no-link");
+  await app.press(t("insights:series.mood.name"));
+  await app.capture("insights-picker");
+});
+
+test("insights with little data", async ({ app }) => {
+  await app.open("/insights", "empty");
+  await app.capture("insights-empty");
+  await app.open("/insights", "week");
+  await app.capture("insights-week");
+});
+
+test("insights with five years of data", async ({ app }) => {
+  const { t } = app;
+  await app.open("/insights", "five-years");
+  await app.press(t("insights:period.365"), "radio");
+  await selectSeries(app, "x", "Morning walk");
+  await app.press(t("previousMonth"));
+  await scrollToHeading(app, t("tabs.insights"));
+  await app.capture("insights-five-years");
+});
