@@ -21,8 +21,8 @@ export default function RootLayout() {
             <Stack.Screen name="onboarding" />
           </Stack.Protected>
         </Stack>
+        <NotificationNavigator />
       </PinGate>
-      <NotificationNavigator />
     </NavigationTheme>
   );
 }

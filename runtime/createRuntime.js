@@ -4,6 +4,7 @@ import { selectLanguage } from "../store/settings";
 import { subscribeToSelection } from "../store/subscribeToSelection";
 import { createWidgetUpdater } from "../widgets/widgetUpdater";
 import { createI18n } from "./createI18n";
+import { deleteAllData } from "./deleteAllData";
 import { startFileCleanup } from "./fileCleanup";
 import { createPinLock } from "./pinLock";
 import { createSoundPlayer } from "./soundPlayer";
@@ -57,6 +58,7 @@ export function createRuntime(services) {
       startTimerCompletion(core),
       startFileCleanup(core),
     ];
+    await pinLock.load();
     await store.load();
     refreshNotifications();
   }
@@ -67,6 +69,7 @@ export function createRuntime(services) {
     widgetUpdater,
     pinLock,
     soundPlayer,
+    deleteAllData: () => deleteAllData({ ...core, pinLock, soundPlayer }),
     /** Starts the subscriptions and loads the data. Every call returns the same promise. */
     start: () => (starting ??= startOnce()),
     stop: () => stopFunctions.forEach((stop) => stop()),

@@ -1,1 +1,10 @@
-export const secureStore = {};
+import * as SecureStore from "expo-secure-store";
+
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+/** A key may contain only letters, digits, ".", "-" and "_". */
+export const secureStore = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

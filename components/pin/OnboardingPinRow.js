@@ -1,3 +1,1 @@
-export function OnboardingPinRow() {
-  return null;
-}
+export { PinSettingsRows as OnboardingPinRow } from "./PinSettingsRows";

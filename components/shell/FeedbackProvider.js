@@ -4,6 +4,8 @@ import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 import { FeedbackContext } from "../../context/FeedbackContext";
+import { useRuntime } from "../../context/RuntimeContext";
+import { selectIsContentHidden, useLockState } from "../../hooks/pin/useLockState";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { Toast } from "../ui/Toast";
 
@@ -18,22 +20,26 @@ function showToast({ onAction, ...toastProps }) {
   }
   toast.dismiss();
   toast.custom(<Toast {...toastProps} onAction={handleAction} />, { duration: TOAST_DURATION_MS });
-  AccessibilityInfo.announceForAccessibility(toastProps.message);
 }
 
-export function FeedbackProvider({ children }) {
-  const insets = useSafeAreaInsets();
+/** Provides useFeedback, and draws the sheets of `children` inside its own parent view. */
+export function FeedbackScope({ children }) {
+  const { pinLock } = useRuntime();
   const [confirmation, setConfirmation] = useState(null);
   const feedback = useMemo(
     () => ({
-      showToast,
+      showToast(toastProps) {
+        showToast(toastProps);
+        if (pinLock.state.getState().isLocked) return;
+        AccessibilityInfo.announceForAccessibility(toastProps.message);
+      },
       requestConfirmation: setConfirmation,
       dismissFeedback() {
         toast.dismiss();
         setConfirmation(null);
       },
     }),
-    [],
+    [pinLock],
   );
 
   return (
@@ -48,7 +54,20 @@ export function FeedbackProvider({ children }) {
           />
         )}
       </BottomSheetModalProvider>
-      <Toaster position="bottom-center" offset={insets.bottom + TOAST_BOTTOM_OFFSET} />
     </FeedbackContext>
+  );
+}
+
+export function FeedbackProvider({ children }) {
+  const insets = useSafeAreaInsets();
+  const isContentHidden = useLockState(selectIsContentHidden);
+  return (
+    <>
+      <FeedbackScope>{children}</FeedbackScope>
+      {/* On iOS the Toaster is a window overlay, which no lock view can cover. */}
+      {!isContentHidden && (
+        <Toaster position="bottom-center" offset={insets.bottom + TOAST_BOTTOM_OFFSET} />
+      )}
+    </>
   );
 }

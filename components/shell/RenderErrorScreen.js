@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { CrisisSheetButton } from "../crisis/CrisisSheetButton";
 import { Button } from "../ui/Button";
 import { NoDataView } from "../ui/NoDataView";
 import { ScreenLayout } from "../ui/ScreenLayout";
@@ -7,7 +8,11 @@ import { ScreenLayout } from "../ui/ScreenLayout";
 export function RenderErrorScreen({ retry }) {
   const { t } = useTranslation();
   return (
-    <ScreenLayout isCentered footer={<Button label={t("tryAgain")} onPress={retry} />}>
+    <ScreenLayout
+      isCentered
+      header={<CrisisSheetButton />}
+      footer={<Button label={t("tryAgain")} onPress={retry} />}
+    >
       <NoDataView title={t("renderError.title")} message={t("renderError.message")} />
     </ScreenLayout>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useFeedback } from "../../context/FeedbackContext";
 import { useStore } from "../../context/RuntimeContext";
+import { CrisisSheetButton } from "../crisis/CrisisSheetButton";
 import { Button } from "../ui/Button";
 import { NoDataView } from "../ui/NoDataView";
 import { ScreenLayout } from "../ui/ScreenLayout";
@@ -25,6 +26,7 @@ export function StorageErrorScreen({ loadStatus }) {
   return (
     <ScreenLayout
       isCentered
+      header={<CrisisSheetButton />}
       footer={
         <>
           <Button label={t("common:tryAgain")} onPress={store.load} />

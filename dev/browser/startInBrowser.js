@@ -11,6 +11,7 @@ import { links } from "../../services/links";
 import { systemUi } from "../../services/systemUi";
 import { createStandInServices } from "../createStandInServices";
 import { applyScenarios } from "../scenarios/applyScenarios";
+import { createSecureStoreStandIn } from "../standIns/secureStore";
 import { createBrowserFileServices } from "./createBrowserFileServices";
 import { createBrowserMediaServices } from "./createBrowserMediaServices";
 import { indexedDbStorage } from "./indexedDbStorage";
@@ -28,6 +29,7 @@ export function startInBrowser() {
   // The bottom sheet's text input calls this on blur, and react-native-web has only the older name.
   TextInput.State.currentlyFocusedInput = () => null;
 
+  const scenarioNames = readScenarioNames();
   const services = {
     ...createStandInServices(),
     appInfo,
@@ -38,9 +40,11 @@ export function startInBrowser() {
     links,
     systemUi,
     keyValueStorage: indexedDbStorage,
+    // The first scenario selects the data, and each set of data has its own PIN.
+    secureStore: createSecureStoreStandIn(indexedDbStorage, `secure/${scenarioNames[0]}/`),
     ...createBrowserFileServices(),
     ...createBrowserMediaServices(),
   };
-  const runtime = createRuntime(applyScenarios(services, readScenarioNames()));
+  const runtime = createRuntime(applyScenarios(services, scenarioNames));
   registerRootComponent(createApp(runtime));
 }

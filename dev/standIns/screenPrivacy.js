@@ -1,3 +1,12 @@
 export function createScreenPrivacyStandIn() {
-  return {};
+  const screenPrivacy = {
+    isEnabled: false,
+    async enable() {
+      screenPrivacy.isEnabled = true;
+    },
+    async disable() {
+      screenPrivacy.isEnabled = false;
+    },
+  };
+  return screenPrivacy;
 }

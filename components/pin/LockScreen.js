@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useLockScreen } from "../../hooks/pin/useLockScreen";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
+import { CrisisSheetButton } from "../crisis/CrisisSheetButton";
+import { Button } from "../ui/Button";
+import { CairnMark } from "../ui/CairnMark";
+import { ScreenLayout } from "../ui/ScreenLayout";
+import { PinPad } from "./PinPad";
+
+export function LockScreen() {
+  const { t } = useTranslation("pin");
+  const { pinPadProps, isOnCrisisRoute, isDeleting, explainForgottenPin } = useLockScreen();
+  const isCompact = useIsCompactLayout();
+  return (
+    <View role="dialog" aria-modal aria-label={t("locked")} className="absolute inset-0">
+      <ScreenLayout
+        isCentered
+        header={<CrisisSheetButton key={isOnCrisisRoute} isInitiallyOpen={isOnCrisisRoute} />}
+      >
+        {!isCompact && (
+          <View className="items-center pb-2">
+            <CairnMark size={64} />
+          </View>
+        )}
+        <PinPad title={t("enter")} {...pinPadProps} />
+        <Button
+          isPill
+          variant="plain"
+          label={t("forgot.action")}
+          isBusy={isDeleting}
+          onPress={explainForgottenPin}
+        />
+      </ScreenLayout>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+const { expect, test } = require("../support/test");
+
+const DEMO_PIN = "1234";
+
+async function enterPin(app, pin) {
+  for (const digit of pin) {
+    await app.page.getByRole("button", { name: digit, exact: true }).last().click();
+  }
+  const completeLabel = app.t("pin:progress", { entered: 4, total: 4 });
+  await expect(app.page.getByRole("img", { name: completeLabel })).toHaveCount(0);
+}
+
+async function chooseCountry(app, code) {
+  await app.press(app.t("crisis:country.title"));
+  await app.press(app.t(`crisis:countries.${code}`), "radio");
+  await expect(app.page.getByRole("dialog")).toHaveCount(0);
+}
+
+test("crisis card", async ({ app }) => {
+  const { t } = app;
+  await app.open("/crisis", "empty");
+  await app.capture("crisis");
+  await chooseCountry(app, "CL");
+  await app.capture("crisis-asterisk");
+  await chooseCountry(app, "BE");
+  await app.capture("crisis-alternatives");
+  await app.press(t("crisis:country.title"));
+  await app.capture("crisis-countries");
+  await app.enterText(t("crisis:country.search"), "Japan");
+  await app.capture("crisis-countries-no-match");
+  await app.press(t("crisis:country.other"), "radio");
+  await app.capture("crisis-unknown-country");
+});
+
+test("lock screen", async ({ app }) => {
+  const { t } = app;
+  await app.open("/", "locked");
+  await enterPin(app, "12");
+  await app.capture("lock");
+  await enterPin(app, "99");
+  await app.capture("lock-wrong-pin");
+  await app.press(t("getHelpNow"));
+  await app.capture("lock-crisis");
+  await app.press(t("close"));
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex += 1) await enterPin(app, "9999");
+  await app.capture("lock-lockout");
+  await app.press(t("pin:forgot.action"));
+  await app.capture("lock-forgot");
+  await app.press(t("settings:deleteAll.title"));
+  await app.press(t("settings:deleteAll.confirm.action"));
+  await expect(app.page.getByRole("button", { name: t("onboarding:welcome.start") })).toBeVisible();
+});
+
+test("settings", async ({ app }) => {
+  const { t } = app;
+  await app.open("/settings", "week,ad");
+  await app.capture("settings");
+  await app.press(t("pin:title"), "switch");
+  await enterPin(app, DEMO_PIN);
+  await app.capture("settings-pin");
+  await enterPin(app, DEMO_PIN);
+  const pages = {
+    focus: "settings:focusAreas",
+    privacy: "privacy:link",
+    notice: "settings:notice",
+    about: "settings:about.version",
+    delete: "settings:deleteAll.title",
+  };
+  for (const [name, labelKey] of Object.entries(pages)) {
+    await app.press(t(labelKey));
+    await app.capture(`settings-${name}`);
+    await app.press(t("back"));
+  }
+  await app.press(t("back"));
+  await app.page.getByText(t("ads:label"), { exact: true }).scrollIntoViewIfNeeded();
+  await app.capture("today-ad");
+});
