@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { CrisisCard } from "../components/crisis/CrisisCard";
 import { IconTile } from "../components/ui/IconTile";
 import { ScreenLayout } from "../components/ui/ScreenLayout";
@@ -13,12 +14,16 @@ import { useSetting } from "../hooks/useSetting";
 export default function CrisisScreen() {
   const { t } = useTranslation("crisis");
   const isOnboarded = useSetting("onboarded");
-  // On a small screen the first call button has priority over the drawing.
+  // On a small screen the first call button has priority over the icon.
   const isCompact = useIsCompactLayout();
   const close = isOnboarded ? goBack : () => router.dismissTo("/onboarding");
   return (
     <ScreenLayout header={<StackHeader isClosable title={t("common:getHelpNow")} onBack={close} />}>
-      {!isCompact && <IconTile icon={LifeBuoy} tone="danger" />}
+      {!isCompact && (
+        <View className="pt-3">
+          <IconTile icon={LifeBuoy} tone="danger" />
+        </View>
+      )}
       <Typography variant={isCompact ? "prompt" : "title"} role="heading">
         {t("title")}
       </Typography>

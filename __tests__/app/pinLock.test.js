@@ -34,7 +34,7 @@ function findDeviceSettingsKey({ keyValueStorage }) {
 
 async function confirmForgottenPin() {
   await press("Forgot PIN");
-  await press("Delete all data");
+  await press(/^I understand/, "checkbox");
   await press("Delete everything");
 }
 
@@ -251,11 +251,11 @@ describe("storage faults", () => {
 });
 
 describe("Forgot PIN", () => {
-  test("the warning deletes nothing", async () => {
+  test("nothing is deleted until the warning is acknowledged", async () => {
     const { store } = await renderLockedApp(WITH_HABIT);
 
     await press("Forgot PIN");
-    await press("Keep trying");
+    await press("Delete everything");
 
     expect(selectRecords(store.getState(), "habits")).toHaveLength(1);
   });

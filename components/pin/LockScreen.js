@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useLockScreen } from "../../hooks/pin/useLockScreen";
@@ -6,11 +7,13 @@ import { CrisisSheetButton } from "../crisis/CrisisSheetButton";
 import { Button } from "../ui/Button";
 import { CairnMark } from "../ui/CairnMark";
 import { ScreenLayout } from "../ui/ScreenLayout";
+import { ForgottenPinSheet } from "./ForgottenPinSheet";
 import { PinPad } from "./PinPad";
 
 export function LockScreen() {
   const { t } = useTranslation("pin");
-  const { pinPadProps, isOnCrisisRoute, isDeleting, explainForgottenPin } = useLockScreen();
+  const { pinPadProps, isOnCrisisRoute, isDeleting, deleteAll } = useLockScreen();
+  const [isForgottenPinOpen, setIsForgottenPinOpen] = useState(false);
   const isCompact = useIsCompactLayout();
   return (
     <View role="dialog" aria-modal aria-label={t("locked")} className="absolute inset-0">
@@ -29,9 +32,12 @@ export function LockScreen() {
           variant="plain"
           label={t("forgot.action")}
           isBusy={isDeleting}
-          onPress={explainForgottenPin}
+          onPress={() => setIsForgottenPinOpen(true)}
         />
       </ScreenLayout>
+      {isForgottenPinOpen && (
+        <ForgottenPinSheet onDelete={deleteAll} onClose={() => setIsForgottenPinOpen(false)} />
+      )}
     </View>
   );
 }

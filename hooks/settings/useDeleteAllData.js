@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useFeedback } from "../../context/FeedbackContext";
 import { useRuntime } from "../../context/RuntimeContext";
 
-/** `confirmDeleteAll` asks a last time, deletes everything, and offers a retry after a failure. */
+/** `deleteAll` offers a retry after a failure. `confirmDeleteAll` asks before calling it. */
 export function useDeleteAllData({ onDeleted } = {}) {
   const { t } = useTranslation("settings");
   const runtime = useRuntime();
@@ -39,5 +39,5 @@ export function useDeleteAllData({ onDeleted } = {}) {
     });
   }
 
-  return { isDeleting, confirmDeleteAll };
+  return { isDeleting, deleteAll, confirmDeleteAll };
 }
