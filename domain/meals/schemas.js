@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { createIntegerField, idField, optionalTextField, timestampField } from "../fields";
+import {
+  createIntegerField,
+  dateField,
+  idField,
+  optionalTextField,
+  timeField,
+  timestampField,
+} from "../fields";
 
 export const mealEntrySchema = z.object({
   id: idField,
@@ -10,3 +17,7 @@ export const mealEntrySchema = z.object({
   mood: createIntegerField(1, 5),
   note: optionalTextField,
 });
+
+export const mealFormSchema = mealEntrySchema
+  .omit({ id: true, at: true })
+  .extend({ date: dateField, time: timeField });

@@ -30,5 +30,7 @@ export const doseLogSchema = z.object({
   taken: z.boolean(),
   sideEffects: optionalTextField,
   scheduledTime: createNullableField(timeField),
+  // The calendar date of scheduledTime, which differs from the date of `at` for a late dose.
+  scheduledDate: createNullableField(dateField),
   isPillDeducted: z.boolean().default(false),
 });

@@ -2,7 +2,7 @@ import { addDays, listRecentDates } from "../../utils/dates";
 import { isFrozen } from "../grace/freezes";
 
 export const BASELINE_DAY_COUNT = 7;
-export const BOOM_THRESHOLD_PERCENT = 120;
+const BOOM_THRESHOLD_PERCENT = 120;
 
 function sumMinutesByDate(entries) {
   const minutesByDate = new Map();
@@ -35,4 +35,9 @@ export function listPacingDays({ entries, freezes, dates }) {
     const isBoom = (minutes ?? 0) * totals.length * 100 > totalMinutes * BOOM_THRESHOLD_PERCENT;
     return { date, minutes, baselineMinutes: totalMinutes / totals.length, isBoom };
   });
+}
+
+/** Returns the minutes above which a listPacingDays day is a boom, or null without a baseline. */
+export function getBoomThresholdMinutes({ baselineMinutes }) {
+  return baselineMinutes === null ? null : (baselineMinutes * BOOM_THRESHOLD_PERCENT) / 100;
 }

@@ -11,3 +11,5 @@ export const pacingEntrySchema = z.object({
   fatigueAfter: createIntegerField(0, 10),
   pain: createIntegerField(0, 10),
 });
+
+export const pacingFormSchema = pacingEntrySchema.omit({ id: true });

@@ -7,6 +7,7 @@ import {
   timeField,
   timestampField,
 } from "../fields";
+import { isSupportedTimeZone } from "./timeZones";
 
 export const sleepEntrySchema = z.object({
   id: idField,
@@ -20,7 +21,8 @@ export const sleepEntrySchema = z.object({
   outOfBed: timeField,
   quality: createIntegerField(1, 5),
   // The IANA zone of the night, so that later travel does not change its elapsed minutes.
-  timeZone: z.string().optional(),
+  // A backup can name a zone that this phone lacks; the entry then uses the phone's zone.
+  timeZone: z.string().refine(isSupportedTimeZone).optional().catch(undefined),
   createdAt: timestampField.optional(),
 });
 
