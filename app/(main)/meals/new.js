@@ -1,0 +1,5 @@
+import { MealForm } from "../../../components/meals/MealForm";
+
+export default function NewMealEntryScreen() {
+  return <MealForm />;
+}

@@ -1,0 +1,5 @@
+import { MedicationForm } from "../../../components/medications/MedicationForm";
+
+export default function NewMedicationScreen() {
+  return <MedicationForm />;
+}

@@ -1,0 +1,5 @@
+import { PacingForm } from "../../../components/pacing/PacingForm";
+
+export default function NewPacingEntryScreen() {
+  return <PacingForm />;
+}

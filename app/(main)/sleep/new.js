@@ -1,0 +1,5 @@
+import { SleepForm } from "../../../components/sleep/SleepForm";
+
+export default function NewSleepEntryScreen() {
+  return <SleepForm />;
+}

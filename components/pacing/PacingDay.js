@@ -1,0 +1,30 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "../../context/FormattersContext";
+import { usePacingDay } from "../../hooks/pacing/usePacingDay";
+import { DaySection } from "../track/DaySection";
+import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
+import { BoomFlag } from "./BoomFlag";
+
+export function PacingDay({ date, entries }) {
+  const { t } = useTranslation("pacing");
+  const { formatDuration } = useFormatters();
+  const day = usePacingDay(date);
+  return (
+    <DaySection date={date}>
+      <RowGroup>
+        {entries.map(({ id, activity, minutes, effort, fatigueAfter, pain }) => (
+          <ListRow
+            key={id}
+            title={activity}
+            subtitle={t("entryRatings", { effort, fatigue: fatigueAfter, pain })}
+            value={formatDuration(minutes)}
+            onPress={() => router.navigate(`/pacing/${id}`)}
+          />
+        ))}
+      </RowGroup>
+      <BoomFlag day={day} />
+    </DaySection>
+  );
+}

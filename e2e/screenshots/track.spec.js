@@ -1,0 +1,87 @@
+const { test } = require("../support/test");
+
+const selectDiary = (app, diary) => app.press(app.t(`track:diaries.${diary}`), "radio");
+
+test("track: first use", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track", "empty,notifications-denied");
+  await app.capture("sleep-empty");
+  await app.press(t("sleep:empty.action"));
+  await app.enterText(t("sleep:fields.latencyMin"), "600");
+  await app.capture("sleep-form-error");
+  await app.enterText(t("sleep:fields.latencyMin"), "30");
+  await app.press(t("sleep:fields.finalWake"));
+  await app.press(t("decrease", { label: "Hour" }));
+  await app.press(t("done"));
+  await app.press(t("save"));
+  await app.capture("sleep-awake-offer");
+  await app.press(t("sleep:awakeOffer.keep"));
+  await app.capture("sleep-first-night");
+
+  await selectDiary(app, "meals");
+  await app.capture("meals-empty");
+  await app.press(t("meals:empty.action"));
+  await app.capture("meals-form");
+  await app.press(t("save"));
+  await app.capture("meals-first-entry");
+
+  await selectDiary(app, "pacing");
+  await app.capture("pacing-empty");
+  await app.press(t("pacing:empty.action"));
+  await app.enterText(t("pacing:fields.activity"), "Walking");
+  await app.press(t("save"));
+  await app.capture("pacing-first-entry");
+
+  await selectDiary(app, "medications");
+  await app.capture("medications-empty");
+  await app.press(t("medications:empty.action"));
+  await app.press(t("medications:form.addTime"));
+  await app.press(t("done"));
+  await app.enterText(t("medications:fields.pillsLeft"), "6");
+  await app.press(t("save"));
+  await app.capture("medications-form-error");
+  await app.enterText(t("medications:fields.name"), "Lamotrigine");
+  await app.press(t("save"));
+  await app.capture("medications-low-stock");
+  await app.press(t("medications:refill.open"));
+  await app.capture("medications-refill");
+});
+
+test("track: with records", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track?diary=sleep", "demo,notifications-granted");
+  await app.capture("sleep-window-notice");
+  await app.press(t("sleep:window.show"));
+  await app.capture("sleep");
+  await app.press(t("sleep:window.changeWakeTime"));
+  await app.capture("sleep-wake-time");
+  await app.press(t("close"));
+  await app.press(t("sleep:add"));
+  await app.capture("sleep-form");
+  await app.press(t("save"));
+  await app.press(t("sleep:add"));
+  await app.capture("sleep-form-duplicate");
+  await app.press(t("close"));
+
+  await selectDiary(app, "meals");
+  await app.capture("meals");
+
+  await selectDiary(app, "pacing");
+  await app.press(t("pacing:add"));
+  await app.enterText(t("pacing:fields.minutes"), "95");
+  await app.capture("pacing-form-boom");
+  await app.press(t("save"));
+  await app.capture("pacing");
+
+  await selectDiary(app, "medications");
+  await app.capture("medications");
+  await app.press(`${t("medications:dose.taken")}, Sertraline`);
+  await app.capture("medications-marked");
+  await app.press("Sertraline, 50 mg");
+  await app.press(t("medications:sections.sideEffects.title"), "radio");
+  await app.capture("medications-detail");
+  await app.press(t("medications:dose.add"));
+  await app.capture("medications-dose-form");
+  await app.press(t("save"));
+  await app.capture("medications-second-dose");
+});
