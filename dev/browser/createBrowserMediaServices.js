@@ -1,3 +1,7 @@
+import { createAudio } from "../../services/audio";
+import { speech } from "../../services/speech";
+
+/** expo-audio and expo-speech run in a browser, so the preview uses the real adapters. */
 export function createBrowserMediaServices() {
-  return {};
+  return { audio: createAudio(), speech };
 }

@@ -1,3 +1,15 @@
+/** `utterances` lists everything that was spoken. `isSpeaking` is true until `stop`. */
 export function createSpeechStandIn() {
-  return {};
+  const speech = {
+    utterances: [],
+    isSpeaking: false,
+    speak(text, language) {
+      speech.utterances.push({ text, language });
+      speech.isSpeaking = true;
+    },
+    stop() {
+      speech.isSpeaking = false;
+    },
+  };
+  return speech;
 }

@@ -16,11 +16,6 @@ export function countBreaths(elapsedMs) {
   return Math.floor(elapsedMs / CYCLE_DURATION_MS);
 }
 
-/** Returns the start of the cycle that contains `elapsedMs`. */
-export function getCycleStartMs(elapsedMs) {
-  return countBreaths(elapsedMs) * CYCLE_DURATION_MS;
-}
-
 /** Returns 0 at the end of an exhale and 1 at the end of an inhale, eased at both turns. */
 export function getBreathExpansion(elapsedMs) {
   "worklet";

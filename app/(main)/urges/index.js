@@ -1,0 +1,5 @@
+import { UrgeSurfingView } from "../../../components/urges/UrgeSurfingView";
+
+export default function UrgeSurfingScreen() {
+  return <UrgeSurfingView />;
+}
