@@ -10,7 +10,7 @@ import {
 import { advanceClock, backgroundApp, press, relaunchApp } from "../support/renderApp";
 
 describe("breathing", () => {
-  const END_TITLE = "Let your breath find its own pace";
+  const END_TITLE = "Let your breath settle";
 
   test("changes to the exhale after 5.5 s", async () => {
     await startExercise("/breathing");

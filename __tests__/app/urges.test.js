@@ -182,6 +182,13 @@ describe("the history", () => {
     expectText("In your last 2 rated sessions, the urge went from 7.5 to 4 on average.");
   });
 
+  test("lists a session with its ratings and duration", async () => {
+    await renderExercise("/urges/history", { collections: { urgeSessions: SESSIONS } });
+
+    expectText("From 7 to 5");
+    expectText(/^Yesterday.* · 3 min 10 s$/);
+  });
+
   test("deletes a session and its coins after confirmation", async () => {
     const runtime = await renderExercise("/urges/history", {
       collections: { urgeSessions: SESSIONS },

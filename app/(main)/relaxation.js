@@ -6,6 +6,7 @@ import { ExerciseStartLayout } from "../../components/calming/ExerciseStartLayou
 import { useIllustrationSize } from "../../components/calming/useIllustrationSize";
 import { LessonLink } from "../../components/lessons/LessonLink";
 import { BodyFigure } from "../../components/relaxation/BodyFigure";
+import { BodyFigureRing } from "../../components/relaxation/BodyFigureRing";
 import { RelaxationSessionView } from "../../components/relaxation/RelaxationSessionView";
 import { Notice } from "../../components/ui/Notice";
 import { RowGroup } from "../../components/ui/RowGroup";
@@ -13,19 +14,18 @@ import { useRelaxationScreen } from "../../hooks/relaxation/useRelaxationScreen"
 
 export default function RelaxationScreen() {
   const { t } = useTranslation("relaxation");
-  const size = useIllustrationSize(0.26);
+  const startSize = useIllustrationSize(0.25);
+  const endSize = useIllustrationSize(0.34);
   const exercise = useRelaxationScreen();
   const { timer, hasRecentResult, start, close } = exercise;
   if (timer) return <RelaxationSessionView {...exercise} />;
-
-  const illustration = <BodyFigure size={size} />;
 
   if (hasRecentResult) {
     return (
       <ExerciseEndLayout
         isSpoken
         namespace="relaxation"
-        illustration={illustration}
+        illustration={<BodyFigureRing size={endSize} progress={1} />}
         onRestart={start}
         onClose={close}
       />
@@ -33,13 +33,17 @@ export default function RelaxationScreen() {
   }
 
   return (
-    <ExerciseStartLayout namespace="relaxation" illustration={illustration} onStart={start}>
+    <ExerciseStartLayout
+      namespace="relaxation"
+      illustration={<BodyFigure size={startSize} />}
+      onStart={start}
+    >
       <Notice tone="warning" icon={Info} message={t("start.safety")} />
       <RowGroup>
         <CueSwitchRow cue="voice" />
         <CueSwitchRow cue="haptics" />
       </RowGroup>
-      <LessonLink lessonId="anxietyCycle" />
+      <LessonLink lessonId="breathing" />
     </ExerciseStartLayout>
   );
 }

@@ -7,11 +7,11 @@ import { StackHeader } from "../ui/StackHeader";
 import { GuidanceText } from "./GuidanceText";
 
 /** The first screen of an exercise. `namespace` holds `title`, `start.title` and `start.message`. */
-export function ExerciseStartLayout({ namespace, illustration, headerButton, onStart, children }) {
+export function ExerciseStartLayout({ namespace, illustration, onStart, children }) {
   const { t } = useTranslation(namespace);
   return (
     <ScreenLayout
-      header={<StackHeader title={t("title")}>{headerButton}</StackHeader>}
+      header={<StackHeader title={t("title")} />}
       footer={<Button icon={Play} label={t("calming:start")} onPress={() => onStart()} />}
     >
       <View className="grow items-center justify-center gap-4 pb-2">

@@ -24,7 +24,7 @@ export function createWavePath({
   amplitude,
   centerY,
   phase,
-  harmonicLevel = 0.3,
+  harmonicLevel = 0.2,
 }) {
   const segmentCount = Math.ceil((width / wavelength) * POINTS_PER_WAVELENGTH);
   const points = Array.from({ length: segmentCount + 1 }, (_, index) => {

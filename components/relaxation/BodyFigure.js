@@ -68,12 +68,12 @@ export const BodyFigure = memo(function BodyFigure({ size, muscleGroup, isTense 
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size, backgroundColor: getColor(0.08) }}
+      style={{ width: size, height: size, backgroundColor: getColor(0.11) }}
     >
       <Animated.View style={[{ width: drawingSize, height: drawingSize }, animatedStyle]}>
         <Svg width={drawingSize} height={drawingSize} viewBox={VIEW_BOX}>
-          <Path d={BODY_PATH} fill={getColor(area ? 0.22 : 0.34)} />
-          {area && <AreaHighlight area={area} opacity={isTense ? 1 : 0.6} />}
+          <Path d={BODY_PATH} fill={getColor(area ? 0.26 : 0.38)} />
+          {area && <AreaHighlight area={area} opacity={isTense ? 1 : 0.7} />}
           <Path d={BODY_PATH} fill="none" stroke={getColor(0.55)} strokeWidth={0.9} />
           <Path
             d={FACE_PATH}

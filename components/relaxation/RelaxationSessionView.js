@@ -13,15 +13,13 @@ import { GuidanceText } from "../calming/GuidanceText";
 import { PauseButton } from "../calming/PauseButton";
 import { useIllustrationSize } from "../calming/useIllustrationSize";
 import { IconButton } from "../ui/IconButton";
-import { ProgressRing } from "../ui/ProgressRing";
 import { ScreenLayout } from "../ui/ScreenLayout";
 import { StepProgress } from "../ui/StepProgress";
 import { Typography } from "../ui/Typography";
-import { BodyFigure } from "./BodyFigure";
+import { BodyFigureRing } from "./BodyFigureRing";
 
 // Short enough for the ring to advance in small steps during the 6 s tense phase.
 const CLOCK_INTERVAL_MS = 250;
-const RING_INSET = 14;
 
 function getPhaseTexts(t, { name, stepIndex }) {
   const textKey = name === "intro" ? "intro" : `steps.${MUSCLE_GROUPS[stepIndex]}`;
@@ -75,18 +73,12 @@ export function RelaxationSessionView({ timer, isPaused, togglePause, seekToStep
     >
       <StepProgress stepIndex={Math.max(stepIndex, 0)} stepCount={MUSCLE_GROUPS.length} />
       <View className="grow items-center justify-center gap-3">
-        <ProgressRing
-          progress={phaseRemainingMs / phase.durationMs}
+        <BodyFigureRing
           size={size}
-          strokeWidth={5}
-          tone={isTense ? "textStrong" : "calm"}
-        >
-          <BodyFigure
-            size={size - 2 * RING_INSET}
-            muscleGroup={MUSCLE_GROUPS[stepIndex]}
-            isTense={isTense}
-          />
-        </ProgressRing>
+          progress={phaseRemainingMs / phase.durationMs}
+          muscleGroup={MUSCLE_GROUPS[stepIndex]}
+          isTense={isTense}
+        />
         <View
           className={`rounded-full px-4 py-2 ${isCompact ? "" : "my-3"} ${isTense ? "bg-action" : "bg-calmTint"}`}
         >

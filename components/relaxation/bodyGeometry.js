@@ -25,7 +25,7 @@ export const MAX_ZOOM = 2.9;
 export const FULL_BODY_FOCUS = { centerY: 200, zoom: 0.94 };
 const HEAD_FOCUS = { centerY: 70, zoom: MAX_ZOOM };
 const TORSO_FOCUS = { centerY: 128, zoom: 1.6 };
-const WAIST_FOCUS = { centerY: 180, zoom: 1.6 };
+const WAIST_FOCUS = { centerY: 188, zoom: 1.75 };
 
 /** For each muscle group: the ellipse that marks it, and the part of the figure that is in view. */
 export const BODY_AREAS = {

@@ -4,16 +4,16 @@ import { EARNING_RULES } from "../../domain/rewards/coins";
 import { getRatingChange } from "../../domain/urges/ratings";
 import { useExerciseCue } from "../../hooks/calming/useExerciseCue";
 import { useSetting } from "../../hooks/useSetting";
-import { formatTimerValue } from "../../utils/formatters";
 import { ExerciseHeader } from "../calming/ExerciseHeader";
 import { GuidanceText } from "../calming/GuidanceText";
 import { Button } from "../ui/Button";
 import { ScreenLayout } from "../ui/ScreenLayout";
 import { Typography } from "../ui/Typography";
+import { formatSessionDuration } from "./formatSessionDuration";
 import { UrgeRatingCard } from "./UrgeRatingCard";
 import { WaveScene } from "./WaveScene";
 
-const SCENE_HEIGHT_SHARE = 0.42;
+const SCENE_HEIGHT_SHARE = 0.4;
 
 export function UrgeEndView({ session, onRate, onRestart, onClose }) {
   const { t } = useTranslation("urges");
@@ -27,21 +27,12 @@ export function UrgeEndView({ session, onRate, onRestart, onClose }) {
     <ScreenLayout
       background={<WaveScene height={height * SCENE_HEIGHT_SHARE} />}
       header={<ExerciseHeader title={t("title")} onClose={onClose} />}
-      footer={
-        <>
-          <Button
-            variant="outline"
-            label={t("end.restart")}
-            onPress={() => onRestart(session.urgeEnd)}
-          />
-          <Button label={t("common:done")} onPress={onClose} />
-        </>
-      }
+      footer={<Button label={t("common:done")} onPress={onClose} />}
     >
       <GuidanceText
         className="pt-4"
         title={t("end.title")}
-        message={t("end.message", { time: formatTimerValue(session.durationSec) })}
+        message={t("end.message", { duration: formatSessionDuration(t, session.durationSec) })}
       />
       <Typography variant="control" tone="calm" className="pb-2 text-center">
         {areScoresHidden ? t("end.saved") : t("end.savedWithCoins", { coinCount })}
@@ -54,6 +45,11 @@ export function UrgeEndView({ session, onRate, onRestart, onClose }) {
           t(`end.change.${ratingChange}`, { start: session.urgeStart, end: session.urgeEnd })
         }
         onChange={onRate}
+      />
+      <Button
+        variant="outline"
+        label={t("end.restart")}
+        onPress={() => onRestart(session.urgeEnd)}
       />
     </ScreenLayout>
   );

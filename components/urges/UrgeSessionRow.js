@@ -2,12 +2,12 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../context/FormattersContext";
 import { hasBothRatings } from "../../domain/urges/ratings";
-import { formatTimerValue } from "../../utils/formatters";
 import { IconButton } from "../ui/IconButton";
 import { ListRow } from "../ui/ListRow";
+import { formatSessionDuration } from "./formatSessionDuration";
 
 function getRatingsKey(session) {
-  if (hasBothRatings(session)) return "both";
+  if (hasBothRatings(session)) return session.urgeStart === session.urgeEnd ? "same" : "both";
   if (session.urgeStart !== null) return "startOnly";
   return session.urgeEnd === null ? "none" : "endOnly";
 }
@@ -21,7 +21,10 @@ export function UrgeSessionRow({ session, onDelete }) {
         start: session.urgeStart,
         end: session.urgeEnd,
       })}
-      subtitle={t("history.details", { time, duration: formatTimerValue(session.durationSec) })}
+      subtitle={t("history.details", {
+        time,
+        duration: formatSessionDuration(t, session.durationSec),
+      })}
       trailing={
         <IconButton
           variant="plain"

@@ -7,7 +7,6 @@ import { useWindowDimensions, View } from "react-native";
 import { ExerciseStartLayout } from "../calming/ExerciseStartLayout";
 import { LessonLink } from "../lessons/LessonLink";
 import { CARD_SURFACE_CLASS } from "../ui/Card";
-import { IconButton } from "../ui/IconButton";
 import { ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { RowGroup } from "../ui/RowGroup";
@@ -22,15 +21,10 @@ export function UrgeStartView({ hasUnratedSession, onStart }) {
   const { t } = useTranslation("urges");
   const { height } = useWindowDimensions();
   const [urgeStart, setUrgeStart] = useState(null);
-  const historyProps = {
-    icon: ChartNoAxesColumn,
-    onPress: () => router.navigate("/urges/history"),
-  };
 
   return (
     <ExerciseStartLayout
       namespace="urges"
-      headerButton={<IconButton {...historyProps} label={t("history.title")} />}
       illustration={
         <View className={`self-stretch overflow-hidden ${CARD_SURFACE_CLASS}`}>
           <WaveScene
@@ -51,7 +45,12 @@ export function UrgeStartView({ hasUnratedSession, onStart }) {
       <UrgeRatingCard label={t("rating.start")} value={urgeStart} onChange={setUrgeStart} />
       <Notice tone="warning" icon={Info} message={t("start.safety")} />
       <RowGroup>
-        <ListRow {...historyProps} title={t("history.title")} subtitle={t("history.hint")} />
+        <ListRow
+          icon={ChartNoAxesColumn}
+          title={t("history.title")}
+          subtitle={t("history.hint")}
+          onPress={() => router.navigate("/urges/history")}
+        />
       </RowGroup>
       <LessonLink lessonId="urgeSurfing" />
     </ExerciseStartLayout>

@@ -91,7 +91,7 @@ function Moon({ height }) {
         </RadialGradient>
       </Defs>
       <Circle {...centerProps} r={height * 0.36} fill={`url(#${gradientId})`} />
-      <Circle {...centerProps} r={height * 0.095} fill={colors.calm} opacity={0.38} />
+      <Circle {...centerProps} r={height * 0.095} fill={colors.calm} opacity={0.45} />
     </Svg>
   );
 }
