@@ -1,29 +1,41 @@
+import { selectHabitHistory } from "../store/habitHistories";
 import { listDailyReminders } from "./dailyReminder";
+import { listHabitReminders, selectReminderHabits } from "./habitReminders";
+import { listDoseReminders, listRefillReminders } from "./medicationReminders";
 import { listTimerNotifications } from "./timerNotifications";
+import { limitUpcoming } from "./triggers";
 
-export const CHANNEL_IDS = ["reminders", "timers"];
-
-// iOS holds 64 pending notifications.
-const MAX_SCHEDULED_COUNT = 60;
+export const CHANNEL_IDS = ["reminders", "medications", "timers"];
 
 /** Returns the parts of `state` that listExpectedNotifications depends on. */
 export function selectNotificationInputs(state) {
-  const { settings, graceFreezes, timers, today, timeZone, deviceLocale } = state;
   return [
-    settings,
-    graceFreezes,
-    timers,
-    today,
-    timeZone,
-    deviceLocale,
     state.notificationPermission,
+    state.settings,
+    state.deviceSettings,
+    state.deviceLocale,
+    state.today,
+    state.timeZone,
+    state.timers,
+    state.medications,
+    state.graceFreezes,
+    state.habits,
+    ...selectReminderHabits(state).map((habit) => selectHabitHistory(state, habit.id)),
   ];
 }
 
-/** Returns every notification that should be scheduled at `nowMs`, highest priority first. */
-export function listExpectedNotifications({ state, t, nowMs }) {
+/**
+ * Returns every notification that should exist at `nowMs`: at most `maxCount` upcoming ones, highest
+ * priority first, then those whose time has passed and that still apply.
+ */
+export function listExpectedNotifications({ state, t, nowMs, maxCount }) {
   if (state.notificationPermission !== "granted") return [];
-  return [...listTimerNotifications({ state, t }), ...listDailyReminders({ state, t })]
-    .filter(({ trigger }) => trigger.type === "daily" || trigger.epochMs > nowMs)
-    .slice(0, MAX_SCHEDULED_COUNT);
+  const notifications = [
+    ...listTimerNotifications({ state, t }),
+    ...listDoseReminders({ state, t }),
+    ...listRefillReminders({ state, t }),
+    ...listDailyReminders({ state, t }),
+    ...listHabitReminders({ state, t, nowMs, maxCount }),
+  ];
+  return limitUpcoming(notifications, { nowMs, maxCount });
 }

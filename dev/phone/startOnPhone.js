@@ -25,11 +25,20 @@ function registerScenarioMenu() {
   else require("expo-dev-client").registerDevMenuItems(items);
 }
 
+// Expo Go has neither the widget's native module nor background tasks on Android.
+function createExpoGoServices({ notifications, widget }) {
+  return {
+    notifications: { ...notifications, async registerActionTask() {} },
+    widget: { ...createWidgetStandIn(), isSupported: widget.isSupported },
+  };
+}
+
 export function startOnPhone() {
+  const deviceServices = createDeviceServices();
   const services = {
-    ...createDeviceServices(),
+    ...deviceServices,
     crisisSource: createFakeCrisisSource(),
-    ...(isRunningInExpoGo() && { widget: createWidgetStandIn() }),
+    ...(isRunningInExpoGo() && createExpoGoServices(deviceServices)),
   };
   const runtime = createRuntime(applyScenarios(services, [getItem(SCENARIO_KEY) ?? "none"]));
   registerScenarioMenu();

@@ -1,3 +1,7 @@
 import { z } from "zod";
+import { notificationDeviceSettingsShape } from "../notifications/schemas";
 
-export const widgetDeviceSettingsShape = { areWidgetNamesShownWithPin: z.boolean().default(false) };
+export const widgetDeviceSettingsShape = {
+  ...notificationDeviceSettingsShape,
+  areWidgetNamesShownWithPin: z.boolean().default(false),
+};

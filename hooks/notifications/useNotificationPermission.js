@@ -3,14 +3,22 @@ import { useFeedback } from "../../context/FeedbackContext";
 import { useRuntime, useSelector } from "../../context/RuntimeContext";
 import { updateDeviceSettings } from "../../store/settings";
 
+// Android reports a first refusal and "never asked" alike, so the request itself is remembered.
+function selectPermission({ notificationPermission, deviceSettings }) {
+  const isRefused =
+    notificationPermission === "undetermined" && deviceSettings.hasRequestedNotifications;
+  return isRefused ? "denied" : notificationPermission;
+}
+
 export function useNotificationPermission() {
   const { t } = useTranslation("notifications");
   const { services, store } = useRuntime();
   const { requestConfirmation } = useFeedback();
-  const permission = useSelector((state) => state.notificationPermission);
+  const permission = useSelector(selectPermission);
 
   async function requestPermission() {
     store.setState({ notificationPermission: await services.notifications.requestPermission() });
+    await updateDeviceSettings(store, { hasRequestedNotifications: true });
   }
 
   /** Gives the `reason` ("reminder" or "timer"), then asks the system, unless the user has decided. */

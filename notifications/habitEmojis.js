@@ -1,0 +1,23 @@
+/** The emoji for each name in HABIT_ICON_NAMES. It identifies a habit whose name is hidden. */
+export const HABIT_EMOJIS = {
+  sprout: "🌱",
+  footprints: "👣",
+  book: "📖",
+  message: "💬",
+  wind: "🍃",
+  moon: "🌙",
+  sun: "☀️",
+  water: "💧",
+  pen: "✏️",
+  heart: "💚",
+  stretch: "🤸",
+  meal: "🍴",
+  checklist: "📋",
+  timer: "⏱️",
+  home: "🏠",
+  waves: "🌊",
+  music: "🎵",
+  mountain: "⛰️",
+  bike: "🚲",
+  shower: "🚿",
+};
