@@ -49,6 +49,8 @@ for (const [name, nativeModule] of Object.entries(expoModules)) {
 Object.assign(NativeModules, {
   AndroidWidget: androidWidgetModule,
   RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
   RNCTimePicker: {},
 });
 NativeModules.SourceCode.getConstants = () => ({ scriptURL: "assets://index.bundle" });
