@@ -41,12 +41,13 @@ export function createDatabase({ keyValueStorage, createId }) {
       .catch(() => {});
   }
 
-  /** Stages `{ name, partition, value }` entries for the next flush. */
+  /** Stages `{ name, partition, value, movedRecords? }` entries for the next flush. */
   function stage(entries) {
     if (!isManifestStored) queue.stage(MANIFEST_KEY, manifest);
     isManifestStored = true;
-    for (const entry of entries)
-      queue.stage(createDataKey(manifest.generation, entry), entry.value);
+    for (const entry of entries) {
+      queue.stage(createDataKey(manifest.generation, entry), entry.value, entry.movedRecords);
+    }
   }
 
   // The rejected values are stored before the value that held them is rewritten.

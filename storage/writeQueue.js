@@ -3,7 +3,7 @@
  * so a failed write is retried by the next flush.
  */
 export function createWriteQueue(keyValueStorage) {
-  const pendingValueByKey = new Map();
+  const pendingByKey = new Map();
   let lastTask = Promise.resolve();
 
   /** Runs `task` after every earlier task has settled. */
@@ -13,20 +13,39 @@ export function createWriteQueue(keyValueStorage) {
     return result;
   }
 
+  /** `movedRecords` are the records that have left the list `value` for another key. */
+  function stage(key, value, movedRecords = []) {
+    const earlierRecords = pendingByKey.get(key)?.movedRecords ?? [];
+    pendingByKey.set(key, { key, value, movedRecords: [...earlierRecords, ...movedRecords] });
+  }
+
+  function writeBatch(batch, getValue) {
+    return keyValueStorage.multiSet(
+      batch.map((write) => [write.key, JSON.stringify(getValue(write))]),
+    );
+  }
+
+  // multiSet can stop part-way on iOS, so a moved record stays in its old value until every new
+  // value is stored. An interruption then leaves it twice, which a load resolves, and never lost.
   async function writePendingValues() {
-    const batch = [...pendingValueByKey];
+    const batch = [...pendingByKey.values()];
     if (batch.length === 0) return;
-    await keyValueStorage.multiSet(batch.map(([key, value]) => [key, JSON.stringify(value)]));
-    for (const [key, value] of batch) {
+    const hasMovedRecords = (write) => write.movedRecords.length > 0;
+    await writeBatch(batch, (write) =>
+      hasMovedRecords(write) ? [...write.value, ...write.movedRecords] : write.value,
+    );
+    if (batch.some(hasMovedRecords))
+      await writeBatch(batch.filter(hasMovedRecords), (write) => write.value);
+    for (const write of batch) {
       // A value that was staged during the write is newer and stays pending.
-      if (pendingValueByKey.get(key) === value) pendingValueByKey.delete(key);
+      if (pendingByKey.get(write.key) === write) pendingByKey.delete(write.key);
     }
   }
 
   return {
     runExclusive,
-    stage: (key, value) => pendingValueByKey.set(key, value),
-    discardPending: () => pendingValueByKey.clear(),
+    stage,
+    discardPending: () => pendingByKey.clear(),
     flush: () => runExclusive(writePendingValues),
   };
 }

@@ -9,42 +9,45 @@ import { updateHabitHistories } from "./habitHistories";
  */
 function applyRecordChanges(name, collection, changes) {
   const { partitionById } = collection;
-  const changedPartitions = new Map();
-  const transitions = [];
+  const entryByPartition = new Map();
 
-  function getWritableRecords(partition) {
-    if (!changedPartitions.has(partition)) {
-      changedPartitions.set(partition, [...(collection.partitions[partition] ?? [])]);
+  function getEntry(partition) {
+    if (!entryByPartition.has(partition)) {
+      const value = [...(collection.partitions[partition] ?? [])];
+      entryByPartition.set(partition, { name, partition, value, movedRecords: [] });
     }
-    return changedPartitions.get(partition);
+    return entryByPartition.get(partition);
   }
 
-  for (const { id, record } of changes) {
-    const partition = record && getPartition(name, record);
-    // The destination is written first, so an interrupted move to another month loses nothing.
-    const records = record && getWritableRecords(partition);
-    let previousRecord = null;
-    let insertIndex = records?.length;
-    if (partitionById.has(id)) {
-      const previousRecords = getWritableRecords(partitionById.get(id));
-      const index = previousRecords.findLastIndex((other) => other.id === id);
-      [previousRecord] = previousRecords.splice(index, 1);
-      partitionById.delete(id);
-      if (previousRecords === records) insertIndex = index;
+  /** Returns the record that the change replaces or removes, if there is one. */
+  function applyChange({ id, record }) {
+    const source = partitionById.has(id) ? getEntry(partitionById.get(id)) : null;
+    const destination = record ? getEntry(getPartition(name, record)) : null;
+    const index = source?.value.findLastIndex((other) => other.id === id);
+    const previousRecord = source?.value[index];
+
+    if (source && source === destination) {
+      source.value[index] = record;
+    } else {
+      source?.value.splice(index, 1);
+      destination?.value.push(record);
+      if (source && destination) source.movedRecords.push(previousRecord);
     }
-    if (record) {
-      records.splice(insertIndex, 0, record);
-      partitionById.set(id, partition);
-    }
-    transitions.push({ previousRecord, record });
+    if (destination) partitionById.set(id, destination.partition);
+    else partitionById.delete(id);
+    return previousRecord;
   }
 
-  const partitions = { ...collection.partitions, ...Object.fromEntries(changedPartitions) };
-  return {
-    collection: changedPartitions.size > 0 ? { partitions, partitionById } : collection,
-    entries: [...changedPartitions].map(([partition, value]) => ({ name, partition, value })),
-    transitions,
-  };
+  const transitions = changes.map((change) => ({
+    previousRecord: applyChange(change),
+    record: change.record,
+  }));
+  const entries = [...entryByPartition.values()];
+  if (entries.length === 0) return { collection, entries, transitions };
+
+  const partitions = { ...collection.partitions };
+  for (const { partition, value } of entries) partitions[partition] = value;
+  return { collection: { partitions, partitionById }, entries, transitions };
 }
 
 /** Returns the state `patch` for `changes`, and the storage `entries` to write, in change order. */
