@@ -1,11 +1,20 @@
 import { z } from "zod";
-import { idField, textField, timestampField } from "../fields";
+import { createNullableField, idField, textField, timestampField } from "../fields";
 
-export const functionalAnalysisSchema = z.object({
-  id: idField,
-  at: timestampField,
+/** The text fields of an analysis, in the order of the cycle. */
+export const CYCLE_FIELDS = ["trigger", "compulsion", "shortTermRelief", "longTermCost"];
+
+export const analysisFormSchema = z.object({
   trigger: textField,
   compulsion: textField,
   shortTermRelief: textField,
   longTermCost: textField,
+});
+
+export const functionalAnalysisSchema = z.object({
+  id: idField,
+  at: timestampField,
+  ...analysisFormSchema.shape,
+  // The ladder item that was made from the trigger. That item may have been deleted since.
+  ladderItemId: createNullableField(idField),
 });

@@ -32,3 +32,29 @@ export const exposureSchema = z.object({
   // Elapsed minutes at which the user reported a compulsion.
   compulsionMinutes: z.array(z.int().min(0)).default([]),
 });
+
+export const ladderItemFormSchema = ladderItemSchema.pick({ text: true, anticipatedSuds: true });
+
+export const exposureStartFormSchema = exposureSchema.pick({
+  sudsBefore: true,
+  prediction: true,
+  targetMinutes: true,
+});
+
+/** The last rating is optional here, because hours later the user may not remember it. */
+export const staleExposureFinishFormSchema = exposureSchema.pick({
+  sudsAfter: true,
+  outcome: true,
+});
+
+export const exposureFinishFormSchema = staleExposureFinishFormSchema.extend({
+  sudsAfter: sudsField,
+});
+
+export const exposureEditFormSchema = exposureSchema.pick({
+  sudsBefore: true,
+  sudsReadings: true,
+  sudsAfter: true,
+  prediction: true,
+  outcome: true,
+});

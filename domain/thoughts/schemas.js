@@ -26,4 +26,6 @@ export const thoughtRecordSchema = z.object({
   emotionAfter: createIntegerField(0, 100),
 });
 
+export const thoughtFormSchema = thoughtRecordSchema.omit({ id: true, at: true });
+
 export const thoughtSettingsShape = { hasSeenObsessionNotice: z.boolean().default(false) };

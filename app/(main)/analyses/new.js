@@ -1,0 +1,5 @@
+import { AnalysisFormView } from "../../../components/analyses/AnalysisFormView";
+
+export default function NewAnalysisScreen() {
+  return <AnalysisFormView />;
+}

@@ -1,0 +1,5 @@
+import { LadderItemFormView } from "../../../../components/exposures/LadderItemFormView";
+
+export default function NewLadderItemScreen() {
+  return <LadderItemFormView />;
+}

@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { LessonLink } from "../../../components/lessons/LessonLink";
+import { TierContent } from "../../../components/relapse/TierContent";
+import { TierPicker } from "../../../components/relapse/TierPicker";
+import { RecordScreen } from "../../../components/tools/RecordScreen";
+import { ToolIntroScreen } from "../../../components/tools/ToolIntroScreen";
+import { Typography } from "../../../components/ui/Typography";
+import { useFormatters } from "../../../context/FormattersContext";
+import { PLAN_SECTIONS } from "../../../domain/relapse/plan";
+import { useRelapsePlan } from "../../../hooks/relapse/useRelapsePlan";
+
+export default function RelapsePlanScreen() {
+  const { t } = useTranslation("relapse");
+  const { formatTimestamp } = useFormatters();
+  const { plan, hasDraft, tier, setTier, requestDelete } = useRelapsePlan();
+
+  if (!plan) {
+    return (
+      <ToolIntroScreen
+        namespace="relapse"
+        lessonId="relapse"
+        actionLabel={hasDraft ? t("tools:continueDraft") : t("create")}
+        onAction={() => router.navigate("/relapse/edit")}
+      />
+    );
+  }
+  const firstSection = PLAN_SECTIONS.find((section) => section.tier === tier);
+  return (
+    <RecordScreen
+      title={t("tools:tiles.relapse.title")}
+      editPath={`/relapse/edit?section=${firstSection.name}`}
+      deleteLabel={t("delete.action")}
+      onDelete={requestDelete}
+    >
+      <Typography variant="prompt" role="heading">
+        {t("question")}
+      </Typography>
+      <TierPicker label={t("question")} value={tier} onChange={setTier} />
+      <TierContent plan={plan} tier={tier} />
+      {tier === "green" && <LessonLink lessonId="relapse" />}
+      <Typography variant="detail">
+        {t("updated", { date: formatTimestamp(plan.updatedAt) })}
+      </Typography>
+    </RecordScreen>
+  );
+}

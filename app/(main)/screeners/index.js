@@ -1,0 +1,77 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { CrisisCard } from "../../../components/crisis/CrisisCard";
+import { LessonLink } from "../../../components/lessons/LessonLink";
+import { NextDateRow } from "../../../components/screeners/NextDateRow";
+import { ScreenerHistoryChart } from "../../../components/screeners/ScreenerHistoryChart";
+import { ToolIntro } from "../../../components/tools/ToolIntroScreen";
+import { Button } from "../../../components/ui/Button";
+import { Card } from "../../../components/ui/Card";
+import { ListRow } from "../../../components/ui/ListRow";
+import { RowGroupItem } from "../../../components/ui/RowGroup";
+import { ListScreenLayout } from "../../../components/ui/ScreenLayout";
+import { Section } from "../../../components/ui/Section";
+import { SegmentedControl } from "../../../components/ui/SegmentedControl";
+import { StackHeader } from "../../../components/ui/StackHeader";
+import { Typography } from "../../../components/ui/Typography";
+import { useFormatters } from "../../../context/FormattersContext";
+import { SCREENER_TYPES } from "../../../domain/screeners/schemas";
+import { useScreenerList } from "../../../hooks/screeners/useScreenerList";
+import { useSetting } from "../../../hooks/useSetting";
+
+export default function ScreenerListScreen() {
+  const { t } = useTranslation("screeners");
+  const { formatTimestamp } = useFormatters();
+  const areScoresHidden = useSetting("areScoresHidden");
+  const { type, setType, history, newestFirstResults, hasDraft, hasSelfHarmDraft } =
+    useScreenerList();
+  const hasResults = newestFirstResults.length > 0;
+
+  const renderResult = ({ item: result, index }) => (
+    <RowGroupItem isFirst={index === 0} isLast={index === newestFirstResults.length - 1}>
+      <ListRow
+        title={t(`bands.${result.band}`)}
+        subtitle={formatTimestamp(result.at)}
+        value={areScoresHidden ? undefined : String(result.total)}
+        onPress={() => router.navigate(`/screeners/${result.id}`)}
+      />
+    </RowGroupItem>
+  );
+
+  return (
+    <ListScreenLayout
+      header={<StackHeader title={t("tools:tiles.screeners.title")} />}
+      footer={
+        <Button
+          label={t(hasDraft ? "list.resume" : "list.start", { name: t(`names.${type}`) })}
+          onPress={() => router.navigate(`/screeners/new?type=${type}`)}
+        />
+      }
+      data={newestFirstResults}
+      renderItem={renderResult}
+      listFooter={
+        <Typography variant="detail" className="pt-3">
+          {t("credit")}
+        </Typography>
+      }
+    >
+      <SegmentedControl
+        label={t("tools:tiles.screeners.title")}
+        options={SCREENER_TYPES.map((value) => ({ value, label: t(`list.tabs.${value}`) }))}
+        value={type}
+        onChange={setType}
+      />
+      {hasSelfHarmDraft && <CrisisCard />}
+      {hasResults ? (
+        <Card title={t(`topics.${type}`)}>
+          <ScreenerHistoryChart type={type} results={history.results} />
+          <NextDateRow history={history} />
+        </Card>
+      ) : (
+        <ToolIntro namespace="screeners" />
+      )}
+      <LessonLink lessonId="screeners" />
+      {hasResults && <Section title={t("common:history")} />}
+    </ListScreenLayout>
+  );
+}

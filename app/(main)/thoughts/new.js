@@ -1,0 +1,5 @@
+import { ThoughtFormView } from "../../../components/thoughts/ThoughtFormView";
+
+export default function NewThoughtRecordScreen() {
+  return <ThoughtFormView />;
+}

@@ -1,0 +1,7 @@
+import { useMemo } from "react";
+import { useRecords } from "../useRecords";
+
+export function useNewestFirst(collectionName) {
+  const records = useRecords(collectionName);
+  return useMemo(() => [...records].reverse(), [records]);
+}
