@@ -4,6 +4,8 @@ import { createPinStorage } from "../storage/pinStorage";
 import { updateDeviceSettings } from "../store/settings";
 import { createPinVerifier } from "./pinVerifier";
 
+const UNLOCKED_STATE = { isLocked: false, isLockedSinceLaunch: false };
+
 /**
  * The app is locked at launch if deviceSettings.isPinEnabled is true or a hash is stored, so damage
  * to either one never opens it. The hash is written before the flag and removed after it, so an
@@ -13,7 +15,7 @@ export function createPinLock({ services, store }) {
   const { appState, clock } = services;
   const pinStorage = createPinStorage(services);
   const state = createStore(() => ({
-    isLocked: false,
+    ...UNLOCKED_STATE,
     // True while a PIN is set and the app is not in the foreground.
     isObscured: false,
     attempts: INITIAL_ATTEMPTS,
@@ -32,7 +34,8 @@ export function createPinLock({ services, store }) {
       pinStorage.clear().catch((error) => console.warn(error));
       return;
     }
-    state.setState({ isLocked: isPinEnabled() || hadCredentialAtLaunch });
+    const isLocked = isPinEnabled() || hadCredentialAtLaunch;
+    state.setState({ isLocked, isLockedSinceLaunch: isLocked });
     if (hadCredentialAtLaunch && !isPinEnabled()) {
       updateDeviceSettings(store, { isPinEnabled: true });
     }
@@ -79,7 +82,7 @@ export function createPinLock({ services, store }) {
   /** Resolves to the result of verifyPin. */
   async function unlock(pin) {
     const result = await verifier.verifyPin(pin);
-    if (result === "correct") state.setState({ isLocked: false });
+    if (result === "correct") state.setState(UNLOCKED_STATE);
     return result;
   }
 
@@ -106,7 +109,7 @@ export function createPinLock({ services, store }) {
     verifier.resetAttempts();
     await pinStorage.clear();
     state.setState(({ isLocked, forgottenPinCount }) => ({
-      isLocked: false,
+      ...UNLOCKED_STATE,
       forgottenPinCount: forgottenPinCount + Number(isLocked),
     }));
   }

@@ -39,8 +39,34 @@ async function confirmForgottenPin() {
 }
 
 describe("locking", () => {
-  test("the screens behind the lock are not drawn", async () => {
+  test("no record is rendered before the first unlock", async () => {
     await renderLockedApp(WITH_HABIT);
+
+    expect(screen.queryByText("Morning walk", HIDDEN)).toBeNull();
+  });
+
+  test("a link that launches the app opens its screen after unlocking", async () => {
+    await renderLockedApp({ ...WITH_HABIT, path: "/habits/walk/edit" });
+
+    await enterPin(PIN);
+
+    expect(screen.getByDisplayValue("the hallway")).toBeVisible();
+  });
+
+  test("Back from a link that arrived while locked leads to Today", async () => {
+    await renderLockedApp(WITH_HABIT);
+    await navigateTo("/settings");
+    await enterPin(PIN);
+
+    await press("Back");
+
+    expect(screen.getByText("Morning walk")).toBeVisible();
+  });
+
+  test("the screens behind a later lock are not drawn", async () => {
+    const runtime = await renderUnlockedApp(WITH_HABIT);
+
+    await backgroundApp(runtime, 60_000);
 
     expect(screen.getByText("Morning walk", HIDDEN)).not.toBeVisible();
   });
