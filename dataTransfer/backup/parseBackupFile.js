@@ -1,5 +1,6 @@
 import { MAX_ACTIVE_HABIT_COUNT } from "../../constants/limits";
 import { BACKUP_APP_NAME, backupFileSchema } from "../../domain/backup/backupFile";
+import { omitUnknownTimeZones } from "../../domain/backup/omitUnknownTimeZones";
 import { FORMAT_VERSION } from "../../domain/dataModel";
 import { parseJson } from "../../storage/validation";
 import { assertWithinSizeLimit, hasSignature } from "../fileChecks";
@@ -54,5 +55,6 @@ export function parseBackupFile(bytes) {
   if (collections.habits.filter((habit) => !habit.archived).length > MAX_ACTIVE_HABIT_COUNT) {
     throw new TransferError("tooManyHabits", { maximum: MAX_ACTIVE_HABIT_COUNT });
   }
-  return { createdAt, collections, relapsePlan, settings };
+  const sleepEntries = omitUnknownTimeZones(collections.sleepEntries);
+  return { createdAt, collections: { ...collections, sleepEntries }, relapsePlan, settings };
 }
