@@ -1,0 +1,27 @@
+import Info from "lucide-react-native/icons/info";
+import { useTranslation } from "react-i18next";
+import { useLoopHabitForm } from "../../hooks/loop/useLoopHabitForm";
+import { HabitFields } from "../habits/HabitFields";
+import { Button } from "../ui/Button";
+import { Notice } from "../ui/Notice";
+import { ProgressBar } from "../ui/ProgressBar";
+import { ScreenLayout } from "../ui/ScreenLayout";
+import { StackHeader } from "../ui/StackHeader";
+
+export function LoopHabitStep({ loopImport }) {
+  const { t } = useTranslation("loop");
+  const { stepPlan, stepIndex, stepCount, submitStep, goToPreviousStep } = loopImport;
+  const { form, submit, isDaily } = useLoopHabitForm(stepPlan, submitStep);
+  const title = t("step", { step: stepIndex + 1, total: stepCount });
+  const hints = [t("stepHint"), ...(isDaily ? [] : [t("frequency", stepPlan.frequency)])];
+  return (
+    <ScreenLayout
+      header={<StackHeader title={title} onBack={goToPreviousStep} />}
+      footer={<Button label={t(stepIndex + 1 < stepCount ? "next" : "import")} onPress={submit} />}
+    >
+      <ProgressBar progress={(stepIndex + 1) / stepCount} label={title} />
+      <Notice icon={Info} message={hints.join(" ")} />
+      <HabitFields form={form} hasReminder={false} />
+    </ScreenLayout>
+  );
+}
