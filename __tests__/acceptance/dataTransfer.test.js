@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createDemoDataset, readDataset } from "../support/backupFiles";
-import { createPhq9Fixture } from "../support/diaryFixtures";
 import { createHabitFixture, createHabitLogFixtures } from "../support/fixtures";
 import { getVisibleText } from "../support/getVisibleText";
+import { createPhq9Fixture } from "../support/phq9Fixture";
 import { navigateTo, press, relaunchApp, renderApp } from "../support/renderApp";
 
 test("check 11: a backup restores all records after delete-all", async () => {

@@ -2,8 +2,9 @@ import { unzipSync } from "fflate";
 import Papa from "papaparse";
 import { createCsvArchive } from "../../dataTransfer/csv/createCsvArchive";
 import { createDemoDataset, createStoreWithData, decodeText } from "../support/backupFiles";
-import { createNightFixture, createPhq9Fixture } from "../support/diaryFixtures";
+import { createSleepEntryFixture } from "../support/diaryFixtures";
 import { createHabitFixture, createHabitLogFixture } from "../support/fixtures";
+import { createPhq9Fixture } from "../support/phq9Fixture";
 
 async function exportTables(data) {
   return unzipSync(createCsvArchive((await createStoreWithData(data)).getState()));
@@ -62,14 +63,14 @@ test("a negative amount stays a number", async () => {
 });
 
 test("a night has its time asleep and efficiency", async () => {
-  const collections = { sleepEntries: [createNightFixture()] };
+  const collections = { sleepEntries: [createSleepEntryFixture()] };
   expect(await exportRows("sleepEntries", { collections })).toMatchObject([
     { timeInBedMin: "480", totalSleepMin: "420", efficiencyPercent: "87.5" },
   ]);
 });
 
 test("in German the cells have semicolons and a decimal comma", async () => {
-  const collections = { sleepEntries: [createNightFixture()] };
+  const collections = { sleepEntries: [createSleepEntryFixture()] };
   const tables = await exportTables({ collections, settings: { locale: "de" } });
   expect(decodeText(tables["sleepEntries.csv"])).toContain(';480;420;"87,5"');
 });

@@ -2,9 +2,9 @@ import FileX from "lucide-react-native/icons/file-x";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
+import { PointList } from "../settings/PointList";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { FeatureRow } from "../ui/FeatureRow";
 import { NoDataView } from "../ui/NoDataView";
 import { Notice } from "../ui/Notice";
 import { ScreenLayout } from "../ui/ScreenLayout";
@@ -29,16 +29,17 @@ function Rejection({ fileName, errorMessage }) {
 
 /**
  * The screen before a valid file is picked: an introduction, or why the last file was rejected.
- * `fileImport` comes from useFileImport. `points` are FeatureRow props.
+ * `fileImport` comes from useFileImport. The strings `title`, `heading`, `message` and `points`
+ * are read from under `keyPrefix`, and `points` are those of PointList.
  */
-export function FileChoiceView({ fileImport, title, heading, message, points }) {
+export function FileChoiceView({ fileImport, keyPrefix, points }) {
   const { t } = useTranslation("backup");
   const { isChecking, errorMessage, chooseFile } = fileImport;
   const chooseLabel = t(errorMessage ? "chooseAnother" : "chooseFile");
   return (
     <ScreenLayout
       scrollKey={errorMessage}
-      header={<StackHeader title={title} />}
+      header={<StackHeader title={t(`${keyPrefix}title`)} />}
       footer={
         <Button
           icon={FolderOpen}
@@ -52,12 +53,8 @@ export function FileChoiceView({ fileImport, title, heading, message, points }) 
         <Rejection {...fileImport} />
       ) : (
         <>
-          <NoDataView title={heading} message={message} />
-          <Card className="gap-4">
-            {points.map((point) => (
-              <FeatureRow key={point.title} {...point} />
-            ))}
-          </Card>
+          <NoDataView title={t(`${keyPrefix}heading`)} message={t(`${keyPrefix}message`)} />
+          <PointList keyPrefix={`${keyPrefix}points`} points={points} />
         </>
       )}
     </ScreenLayout>

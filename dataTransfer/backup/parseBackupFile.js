@@ -1,6 +1,5 @@
 import { MAX_ACTIVE_HABIT_COUNT } from "../../constants/limits";
 import { BACKUP_APP_NAME, backupFileSchema } from "../../domain/backup/backupFile";
-import { omitUnknownTimeZones } from "../../domain/backup/omitUnknownTimeZones";
 import { FORMAT_VERSION } from "../../domain/dataModel";
 import { parseJson } from "../../storage/validation";
 import { assertWithinSizeLimit, hasSignature } from "../fileChecks";
@@ -55,6 +54,5 @@ export function parseBackupFile(bytes) {
   if (collections.habits.filter((habit) => !habit.archived).length > MAX_ACTIVE_HABIT_COUNT) {
     throw new TransferError("tooManyHabits", { maximum: MAX_ACTIVE_HABIT_COUNT });
   }
-  const sleepEntries = omitUnknownTimeZones(collections.sleepEntries);
-  return { createdAt, collections: { ...collections, sleepEntries }, relapsePlan, settings };
+  return { createdAt, collections, relapsePlan, settings };
 }

@@ -37,7 +37,8 @@ export function createLocalTimeColumns({ timeZone }, name) {
 }
 
 function createSleepColumns({ timeZone }) {
-  const getMetrics = (entry) => computeSleepMetrics({ timeZone, ...entry });
+  const getMetrics = (entry) =>
+    computeSleepMetrics({ ...entry, timeZone: entry.timeZone ?? timeZone });
   return {
     timeInBedMin: (entry) => getMetrics(entry).timeInBedMin,
     totalSleepMin: (entry) => getMetrics(entry).totalSleepMin,

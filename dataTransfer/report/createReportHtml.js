@@ -43,7 +43,9 @@ function renderRows(report, rows) {
     return html`<section class="muted">${report.t("report:pdf.noSections")}</section>`;
   }
   return selectedRows.map(
-    (row) => html`<div class="columns">${row.map((name) => SECTION_RENDERERS[name](report))}</div>`,
+    (row) =>
+      html`<div class="spacer"></div>
+        <div class="columns">${row.map((name) => SECTION_RENDERERS[name](report))}</div>`,
   );
 }
 

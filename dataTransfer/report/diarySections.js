@@ -34,7 +34,7 @@ export function renderSleepSection(report) {
 
   const nights = omitFrozenRecords(report, "sleepEntries", entries).map((entry) => ({
     ...entry,
-    ...computeSleepMetrics({ timeZone: state.timeZone, ...entry }),
+    ...computeSleepMetrics({ ...entry, timeZone: entry.timeZone ?? state.timeZone }),
   }));
   const createMetric = createMeanMetricFactory(report, { sectionName: "sleep", records: nights });
   return renderSection(

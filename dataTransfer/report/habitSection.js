@@ -20,7 +20,7 @@ const START_SCORE_WIDTH = 64;
 const END_SCORE_WIDTH = 130;
 const NAME_WIDTH = PAGE_WIDTH - TIERS.length * COUNT_WIDTH - START_SCORE_WIDTH - END_SCORE_WIDTH;
 const BAR_WIDTH = 80;
-const MAX_TABLE_HEIGHT = 270;
+const MAX_TABLE_HEIGHT = 260;
 
 function renderScoreBar(score) {
   return html`<svg width="${BAR_WIDTH}" height="8">

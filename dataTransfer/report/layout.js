@@ -2,9 +2,9 @@
 // which prints 1.25 pixels to the point, so the page box fits the smaller one.
 export const PAGE_WIDTH = 664;
 export const PAGE_HEIGHT = 1030;
-export const FONT_SIZE = 11;
-export const LINE_HEIGHT = 14;
-export const ROW_PADDING = 4;
+export const FONT_SIZE = 12;
+export const LINE_HEIGHT = 15;
+export const ROW_PADDING = 5;
 
 const ELLIPSIS = "…";
 

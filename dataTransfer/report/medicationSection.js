@@ -15,8 +15,8 @@ import {
 const COUNT_WIDTH = 72;
 const SIDE_EFFECT_COUNT_WIDTH = 116;
 const NAME_WIDTH = PAGE_WIDTH - 2 * COUNT_WIDTH - SIDE_EFFECT_COUNT_WIDTH;
-const MAX_TABLE_HEIGHT = 108;
-const MAX_SIDE_EFFECT_LIST_HEIGHT = 64;
+const MAX_TABLE_HEIGHT = 120;
+const MAX_SIDE_EFFECT_LIST_HEIGHT = 70;
 const MAX_EXCERPT_LENGTH = 80;
 
 function describeMedication({ t }, { name, dose, isStopped }) {

@@ -36,7 +36,7 @@ export function renderSection({ title, detail }, content) {
   return html`<section>
     <div class="heading">
       <h2 class="fixed">${title}</h2>
-      <span class="muted right">${detail}</span>
+      <span class="detail right">${detail}</span>
     </div>
     ${content}
   </section>`;

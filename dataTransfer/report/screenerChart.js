@@ -6,7 +6,7 @@ import { toDayNumber } from "../../utils/dates";
 import { html } from "./html";
 
 const WIDTH = 320;
-const HEIGHT = 128;
+const HEIGHT = 144;
 const PLOT = { left: 20, right: WIDTH - 5, top: 6, bottom: HEIGHT - 18 };
 const MAX_LARGE_POINT_COUNT = 30;
 

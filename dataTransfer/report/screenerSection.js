@@ -20,7 +20,7 @@ function listColumns(report, type) {
   const columns = [
     {
       label: t("report:pdf.date"),
-      width: 108,
+      width: 110,
       align: "left",
       getCell: (result) => formatRecordDate(report, "screenerResults", result),
     },
@@ -38,7 +38,7 @@ function listColumns(report, type) {
   ];
   const item9Column = {
     label: t("report:pdf.screeners.item9"),
-    width: 42,
+    width: 36,
     getCell(result) {
       const text = formatOptionalNumber(report, getItem9Answer(result));
       return getItem9Answer(result) > 0 ? html`<b>▲ ${text}</b>` : text;

@@ -58,7 +58,7 @@ export const REPORT_STYLES = html`<style>
     letter-spacing: -0.4px;
   }
   h2 {
-    font-size: 13px;
+    font-size: 14px;
     line-height: 18px;
   }
   section {
@@ -73,6 +73,13 @@ export const REPORT_STYLES = html`<style>
     margin-top: 2px;
     font-size: 13px;
     line-height: 17px;
+  }
+  .detail {
+    font-size: 11px;
+  }
+  .spacer {
+    flex: 1;
+    max-height: 20px;
   }
   .fixed {
     flex: none;
@@ -99,8 +106,10 @@ export const REPORT_STYLES = html`<style>
     display: flex;
     gap: 24px;
   }
-  .columns > *,
   .metrics > * {
+    flex: 1;
+  }
+  .columns > * {
     flex: 1;
     min-width: 0;
   }
@@ -110,6 +119,7 @@ export const REPORT_STYLES = html`<style>
     margin-bottom: 4px;
   }
   .metrics b {
+    white-space: nowrap;
     display: block;
     font-size: 14px;
     line-height: 19px;

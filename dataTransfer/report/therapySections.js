@@ -16,11 +16,12 @@ import {
   renderTable,
 } from "./parts";
 
-const DATE_WIDTH = 108;
+const DATE_WIDTH = 116;
 const RATING_WIDTH = 50;
 const STEP_WIDTH = PAGE_WIDTH - DATE_WIDTH - 4 * RATING_WIDTH;
-const MAX_EXPOSURE_TABLE_HEIGHT = 108;
-const MAX_THOUGHT_LIST_HEIGHT = 68;
+// Without free text, the table takes the height of the excerpts in the other sections.
+const MAX_EXPOSURE_TABLE_HEIGHT = { withFreeText: 100, withoutFreeText: 240 };
+const MAX_THOUGHT_LIST_HEIGHT = 100;
 const MAX_EXCERPT_LENGTH = 80;
 const MAX_DISTORTION_COUNT = 3;
 
@@ -76,7 +77,7 @@ export function renderExposureSection(report) {
   const shownExposures = takeFittingItems(exposures, {
     getText: (exposure) => describeStep(report, exposure),
     columnWidth: STEP_WIDTH,
-    maxHeight: MAX_EXPOSURE_TABLE_HEIGHT,
+    maxHeight: MAX_EXPOSURE_TABLE_HEIGHT[report.hasFreeText ? "withFreeText" : "withoutFreeText"],
   });
   return renderSection({ title, detail }, [
     renderTable(listExposureColumns(report), shownExposures),

@@ -11,10 +11,13 @@ const LARGEST_OPTIONS = {
   startDate: "2022-01-12",
   endDate: "2027-01-11",
   name: WIDEST_NAME,
-  hasFreeText: true,
 };
+const VARIANTS = LANGUAGES.flatMap((locale) => [
+  { locale, hasFreeText: true },
+  { locale, hasFreeText: false },
+]);
 
-function createHtml(state, locale) {
+function createHtml(state, { locale, hasFreeText }) {
   const i18n = createInstance({
     lng: locale,
     resources: { [locale]: readLocaleResources(locale) },
@@ -23,7 +26,7 @@ function createHtml(state, locale) {
   });
   i18n.init();
   const localState = { ...state, settings: { ...state.settings, locale } };
-  return createReportHtml(localState, { t: i18n.t, ...LARGEST_OPTIONS });
+  return createReportHtml(localState, { t: i18n.t, hasFreeText, ...LARGEST_OPTIONS });
 }
 
 /** Prints `html` to `path`, and returns the width and height of each page in whole points. */
@@ -49,14 +52,13 @@ function measurePages() {
 for (const datasetName of DATASET_NAMES) {
   test(`the report for ${datasetName} is two whole A4 pages`, async ({ page }, testInfo) => {
     const state = await createReportState(datasetName);
-    for (const language of LANGUAGES) {
-      const path = testInfo.outputPath(`${language}.pdf`);
-      const pageSizes = await printPageSizes(page, createHtml(state, language), path);
+    for (const variant of VARIANTS) {
+      const label = `${variant.locale}-${variant.hasFreeText ? "with" : "without"}-free-text`;
+      const path = testInfo.outputPath(`${label}.pdf`);
+      const pageSizes = await printPageSizes(page, createHtml(state, variant), path);
       const expectedPage = { height: PAGE_HEIGHT, clippedTexts: [] };
-      expect.soft(pageSizes, language).toEqual([A4_POINTS, A4_POINTS]);
-      expect
-        .soft(await page.evaluate(measurePages), language)
-        .toEqual([expectedPage, expectedPage]);
+      expect.soft(pageSizes, label).toEqual([A4_POINTS, A4_POINTS]);
+      expect.soft(await page.evaluate(measurePages), label).toEqual([expectedPage, expectedPage]);
     }
   });
 }

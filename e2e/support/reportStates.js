@@ -7,6 +7,7 @@ const { createAppStore } = require("../../store/createAppStore");
 const NOW_MS = Date.parse("2027-01-11T09:00:00.000Z");
 const WIDEST_NAME = "W".repeat(80);
 const LONG_NAME = "Sehr lange Gewohnheit mit Donaudampfschifffahrtsgesellschaft und vielen Wörtern";
+const LONGEST_BAND = "moderately severe";
 const LONG_TEXT = `${LONG_NAME} `.repeat(25).trim();
 
 function createDataset(size) {
@@ -20,6 +21,10 @@ function createLargestDataset({ name, text }) {
   const collections = {
     ...dataset.collections,
     habits: habits.map((habit) => ({ ...habit, name })),
+    screenerResults: dataset.collections.screenerResults.map((result) => ({
+      ...result,
+      band: LONGEST_BAND,
+    })),
     ladderItems: ladderItems.map((item) => ({ ...item, text })),
     thoughtRecords: thoughtRecords.map((record) => ({ ...record, thought: text, reframe: text })),
     medications: Array.from({ length: 20 }, (_, index) => ({
