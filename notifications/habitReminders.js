@@ -55,7 +55,7 @@ export function listHabitReminders({ state, t, nowMs, maxCount }) {
   const isNameShown = areHabitNamesInReminders && !isPinEnabled;
   const { formatTime } = createFormatters({ t, ...selectFormatOptions(state) });
 
-  function createText({ icon, name, bronzeText, reminderTime }) {
+  const getText = memoizeByIdentity(({ icon, name, bronzeText, reminderTime }) => {
     const emoji = HABIT_EMOJIS[icon];
     if (isNameShown) {
       return {
@@ -67,14 +67,14 @@ export function listHabitReminders({ state, t, nowMs, maxCount }) {
       title: `${emoji} ${t("notifications:habit.title", { time: formatTime(reminderTime) })}`,
       body: t("notifications:habit.body"),
     };
-  }
+  });
 
   return limitUpcoming(listOccurrences(state), { nowMs, maxCount }).map(
     ({ habit, date, trigger }) => ({
       id: `habit:${habit.id}:${date}`,
       channelId: "reminders",
       categoryId: HABIT_CATEGORY_ID,
-      ...createText(habit),
+      ...getText(habit),
       data: { path: `/habits/${encodeURIComponent(habit.id)}`, habitId: habit.id, date },
       trigger,
     }),
