@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { createWidgetStandIn } from "../../dev/standIns/widget";
 import { registerBackgroundTasks } from "../../runtime/registerBackgroundTasks";
 import { selectCoinBalance } from "../../store/coinLedger";
 import { selectRecords } from "../../store/records";
 import { loadStore, startTestRuntime } from "../support/createTestRuntime";
+import { createMedicationFixture } from "../support/diaryFixtures";
 import { createHabitFixture } from "../support/fixtures";
 import { grantNotifications, listScheduled, listScheduledIds } from "../support/notifications";
 import { enterPin, PIN, renderLockedApp, renderUnlockedApp } from "../support/pin";
@@ -39,6 +41,17 @@ describe("pressing a notification", () => {
     expect(screen.getByRole("button", { name: "Log a day" })).toBeOnTheScreen();
   });
 
+  test("for a dose opens the dose list, also from another diary", async () => {
+    const medications = [createMedicationFixture()];
+    const runtime = await renderApp(
+      grantNotifications({ collections: { medications }, path: "/track?diary=sleep" }),
+    );
+
+    await pressNotification(runtime, "dose:08:00");
+
+    expect(screen.getByRole("button", { name: "Taken, Sertraline, 08:00" })).toBeOnTheScreen();
+  });
+
   test("shows its screen only after the PIN is entered", async () => {
     const runtime = await renderLockedApp(grantNotifications({ collections }));
 
@@ -59,6 +72,17 @@ describe("pressing a notification", () => {
     expect(screen.getByRole("radio", { name: /^Bronze/ })).toBeChecked();
     expect(screen.getByText("Bronze logged")).toBeOnTheScreen();
   });
+});
+
+test("taking the dose that leaves 7 pills schedules one refill reminder", async () => {
+  const medications = [createMedicationFixture({ pillsLeft: 8 })];
+  const runtime = await renderApp(
+    grantNotifications({ collections: { medications }, path: "/track?diary=medications" }),
+  );
+
+  await press("Taken, Sertraline, 08:00");
+
+  expect(listScheduled(runtime, "refill")).toMatchObject([{ title: "A refill may be due" }]);
 });
 
 describe("reminder settings", () => {
@@ -191,6 +215,16 @@ describe("the widget beside the open app", () => {
     await act(() => tapWidget(runtime, LOG_WALK));
 
     expect(screen.getByRole("radio", { name: /^Bronze/ })).toBeChecked();
+  });
+
+  test("opens Today over the screen that was left open", async () => {
+    const { services } = await renderAppWithWidget({ path: "/settings" });
+    const [, handleUrl] = Linking.addEventListener.mock.calls.findLast(([name]) => name === "url");
+
+    await act(async () => handleUrl({ url: services.widget.getTodayUrl() }));
+    await advanceClock();
+
+    expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();
   });
 
   test("tapped at the same moment as Gold stores one Gold log and 5 coins", async () => {

@@ -10,6 +10,7 @@ function createAsyncMock(value) {
 
 export const expoModules = {
   ExponentConstants: { manifest: appConfig, executionEnvironment: "bare" },
+  ExpoAudio: { AudioPlayer: jest.fn(), AudioRecorder: jest.fn() },
   ExpoBackgroundNotificationTasksModule: { registerTaskAsync: createAsyncMock(null) },
   ExpoNotificationCategoriesModule: { setNotificationCategoryAsync: createAsyncMock() },
   ExpoNotificationChannelGroupManager: {},
