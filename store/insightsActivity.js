@@ -1,40 +1,47 @@
+import { sum } from "simple-statistics";
 import { ACTIVITY_COLLECTIONS, listActivityLevels } from "../domain/insights/activity";
 import { sortByField } from "../utils/collections";
-import { addDays, listRecentDates, toDayNumber } from "../utils/dates";
+import { addDays, getMonth, listRecentDates, toDayNumber } from "../utils/dates";
+import { memoizeByIdentity } from "../utils/memoize";
 import { selectHabitHistory } from "./habitHistories";
-import { getRecordDate, listRecordsInRange, selectRecords } from "./records";
+import { getRecordDate, selectRecords } from "./records";
 
 const HEATMAP_DAY_COUNT = 365;
 const WEEK_DAY_COUNT = 7;
+// A record's day is at most this far from the UTC date that selects its partition.
+const PARTITION_MARGIN_DAYS = 2;
 
-// A sleep entry is written on the morning after its nightOf.
-function getOffsetDays(name) {
-  return name === "sleepEntries" ? 1 : 0;
+const getPartitionCache = memoizeByIdentity(() => new Map());
+
+// Converting timestamps to dates is most of this module's work, so it is cached per partition.
+function listDayNumbers(state, name, records) {
+  const cache = getPartitionCache(records);
+  const cacheKey = `${state.timeZone} ${state.settings.dayStartTime}`;
+  if (!cache.has(cacheKey)) {
+    // A sleep entry is written on the morning after its nightOf.
+    const offsetDays = name === "sleepEntries" ? 1 : 0;
+    const getDayNumber = (record) => toDayNumber(getRecordDate(state, name, record)) + offsetDays;
+    cache.set(cacheKey, records.map(getDayNumber));
+  }
+  return cache.get(cacheKey);
 }
 
-function listActivityRecords(state, name, dates) {
-  return listRecordsInRange(state, name, {
-    startDate: addDays(dates[0], -getOffsetDays(name)),
-    endDate: addDays(dates.at(-1), -getOffsetDays(name)),
-  });
-}
-
-/** Returns the number of records of all ACTIVITY_COLLECTIONS on each of the consecutive `dates`. */
-function countRecordsByDay(state, dates) {
-  const totals = dates.map(() => 0);
-  // habitHistories is already indexed by date, which is faster than reading habitLogs.
-  for (const { tierByDate } of state.habitHistories.values()) {
-    for (let index = 0; index < dates.length; index += 1) {
-      if (tierByDate.has(dates[index])) totals[index] += 1;
+/** Returns how many records of the collections `names` are on each of the consecutive `dates`. */
+function countRecordsByDay(state, names, dates) {
+  const counts = dates.map(() => 0);
+  const startDayNumber = toDayNumber(dates[0]);
+  const startMonth = getMonth(addDays(dates[0], -PARTITION_MARGIN_DAYS));
+  const endMonth = getMonth(addDays(dates.at(-1), PARTITION_MARGIN_DAYS));
+  for (const name of names) {
+    for (const [month, records] of Object.entries(state[name].partitions)) {
+      if (month < startMonth || month > endMonth) continue;
+      for (const dayNumber of listDayNumbers(state, name, records)) {
+        const index = dayNumber - startDayNumber;
+        if (index >= 0 && index < counts.length) counts[index] += 1;
+      }
     }
   }
-  for (const name of ACTIVITY_COLLECTIONS.filter((other) => other !== "habitLogs")) {
-    const startDayNumber = toDayNumber(dates[0]) - getOffsetDays(name);
-    for (const record of listActivityRecords(state, name, dates)) {
-      totals[toDayNumber(getRecordDate(state, name, record)) - startDayNumber] += 1;
-    }
-  }
-  return totals;
+  return counts;
 }
 
 function countActiveDays(totals) {
@@ -44,7 +51,7 @@ function countActiveDays(totals) {
 /** Returns the heatmap `days` of the past year, `activeDayCount` and `firstActiveDate`. */
 export function deriveActivityHeatmap(state) {
   const dates = listRecentDates(state.today, HEATMAP_DAY_COUNT);
-  const totals = countRecordsByDay(state, dates);
+  const totals = countRecordsByDay(state, ACTIVITY_COLLECTIONS, dates);
   return {
     days: listActivityLevels({ dates, totals, freezes: selectRecords(state, "graceFreezes") }),
     activeDayCount: countActiveDays(totals),
@@ -64,11 +71,11 @@ function findMostLoggedHabit(state, dates) {
 export function deriveWeeklyReview(state, weeksAgo) {
   const endDate = addDays(state.today, -weeksAgo * WEEK_DAY_COUNT);
   const dates = listRecentDates(endDate, WEEK_DAY_COUNT);
-  const countRecords = (name) => ({ name, count: listActivityRecords(state, name, dates).length });
+  const countRecords = (name) => ({ name, count: sum(countRecordsByDay(state, [name], dates)) });
   return {
     startDate: dates[0],
     endDate,
-    activeDayCount: countActiveDays(countRecordsByDay(state, dates)),
+    activeDayCount: countActiveDays(countRecordsByDay(state, ACTIVITY_COLLECTIONS, dates)),
     mostLoggedHabit: findMostLoggedHabit(state, dates),
     recordCounts: ACTIVITY_COLLECTIONS.map(countRecords).filter(({ count }) => count > 0),
   };

@@ -57,11 +57,14 @@ function CorrelationResult({ correlation }) {
     <>
       <ScatterPlot correlation={correlation} />
       <Typography variant="detail">{describeEvidence(correlation, t)}</Typography>
-      {!areScoresHidden && (
-        <Typography variant="detail">
-          {t("correlation.coefficient", { coefficient: formatNumber(coefficient, 2) })}
-        </Typography>
-      )}
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Typography variant="detail">{t("correlation.dotSize")}</Typography>
+        {!areScoresHidden && (
+          <Typography variant="detail">
+            {t("correlation.coefficient", { coefficient: formatNumber(coefficient, 2) })}
+          </Typography>
+        )}
+      </View>
     </>
   );
 }

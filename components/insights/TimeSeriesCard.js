@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
-import { listBucketMeans } from "../../domain/insights/series";
+import { listBucketMeans, trimLeadingGap } from "../../domain/insights/series";
 import { toDayNumber } from "../../utils/dates";
 import { ChartLegend } from "../charts/ChartLegend";
 import { LineChart } from "../charts/LineChart";
@@ -12,6 +12,7 @@ import { createSeriesTicks, getSeriesName, getTickDomain } from "./seriesPresent
 
 const CHART_HEIGHT = 100;
 const MAX_DAILY_POINT_COUNT = 90;
+const MIN_DAY_COUNT = 14;
 const WEEK_DAY_COUNT = 7;
 const FIGURE_SPACE = "\u2007";
 
@@ -21,17 +22,18 @@ function padTickLabels(ticks, length) {
 }
 
 /** The two series of a correlation, one above the other because their units differ. */
-export function TimeSeriesCard({ correlation: { x, y } }) {
+export function TimeSeriesCard({ correlation }) {
   const { t } = useTranslation("insights");
   const formatters = { ...useFormatters(), t };
+  if (correlation.x.dayCount + correlation.y.dayCount === 0) return null;
+
+  const [x, y] = trimLeadingGap([correlation.x, correlation.y], MIN_DAY_COUNT);
   const charts = [
     { series: x, tone: "therapy" },
     { series: y, tone: "progress" },
   ]
     .filter(({ series }) => series.dayCount > 0)
     .map((chart) => ({ ...chart, ticks: createSeriesTicks(chart.series, formatters) }));
-  if (charts.length === 0) return null;
-
   const isWeekly = x.dates.length > MAX_DAILY_POINT_COUNT;
   const dateAxis = createDateAxis(x.dates[0], x.dates.at(-1), formatters.formatDate);
   const labelLength = Math.max(

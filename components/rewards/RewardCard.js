@@ -2,6 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { computeShortfall } from "../../domain/rewards/redemption";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -10,6 +11,7 @@ import { Typography } from "../ui/Typography";
 
 export function RewardCard({ reward, balance, onEdit, onRedeem }) {
   const { t } = useTranslation("rewards");
+  const isCompact = useIsCompactLayout();
   const { name, cost } = reward;
   const shortfall = computeShortfall(reward, balance);
   const isAffordable = shortfall === 0;
@@ -29,8 +31,8 @@ export function RewardCard({ reward, balance, onEdit, onRedeem }) {
           onPress={onEdit}
         />
       </View>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-3">
-        <View className="shrink grow basis-36 gap-2">
+      <View className={isCompact ? "gap-3" : "flex-row items-center gap-4"}>
+        <View className={`gap-2 ${isCompact ? "" : "flex-1"}`}>
           <ProgressBar tone="gold" progress={balance / cost} label={t("progressLabel", { name })} />
           <Typography variant="detail" tone="textBody">
             {isAffordable ? t("ready") : t("shortfall", { count: shortfall })}

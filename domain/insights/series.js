@@ -87,6 +87,20 @@ export function listAllHabitsValues({ inputs, today }, dates) {
   );
 }
 
+/** Removes the leading days on which no series has a value, but keeps `minimumDayCount` days. */
+export function trimLeadingGap(seriesList, minimumDayCount) {
+  const { dates } = seriesList[0];
+  const firstValueIndex = dates.findIndex((_, index) =>
+    seriesList.some(({ values }) => values[index] !== null),
+  );
+  const startIndex = Math.min(firstValueIndex, dates.length - minimumDayCount);
+  return seriesList.map((series) => ({
+    ...series,
+    dates: dates.slice(startIndex),
+    values: series.values.slice(startIndex),
+  }));
+}
+
 /** Returns `{ date, value }` for each run of `bucketDayCount` days: its first date and its mean. */
 export function listBucketMeans({ dates, values }, bucketDayCount) {
   return chunk(values, bucketDayCount).map((bucketValues, index) => ({

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityHeatmapCard } from "../../../components/insights/ActivityHeatmapCard";
 import { CorrelationCard } from "../../../components/insights/CorrelationCard";
@@ -17,9 +18,32 @@ import { useInsightsScreen } from "../../../hooks/insights/useInsightsScreen";
 
 const PERIOD_DAY_COUNTS = [30, 90, 365];
 
+function SummaryCards({ insights, options, updateOptions }) {
+  return (
+    <>
+      <VotesCard
+        votes={insights.votes}
+        monthsAgo={options.monthsAgo}
+        onChange={(monthsAgo) => updateOptions({ monthsAgo })}
+      />
+      <WeeklyReviewCard
+        review={insights.weeklyReview}
+        firstActiveDate={insights.heatmap.firstActiveDate}
+        weeksAgo={options.weeksAgo}
+        onChange={(weeksAgo) => updateOptions({ weeksAgo })}
+      />
+      <ActivityHeatmapCard heatmap={insights.heatmap} />
+      <ScreenerTrendCards trends={insights.screenerTrends} />
+      <DistortionsCard distortions={insights.distortions} dayCount={options.dayCount} />
+    </>
+  );
+}
+
 export default function InsightsScreen() {
   const { t } = useTranslation("insights");
   const { insights, options, updateOptions, selectSeries } = useInsightsScreen();
+  // The cards below the fold render in a background pass, so the tab opens sooner.
+  const isFirstRenderDone = useDeferredValue(true, false);
 
   return (
     <ScreenLayout isTab>
@@ -46,20 +70,9 @@ export default function InsightsScreen() {
             onChangeLag={(lagDays) => updateOptions({ lagDays })}
           />
           <TimeSeriesCard correlation={insights.correlation} />
-          <VotesCard
-            votes={insights.votes}
-            monthsAgo={options.monthsAgo}
-            onChange={(monthsAgo) => updateOptions({ monthsAgo })}
-          />
-          <WeeklyReviewCard
-            review={insights.weeklyReview}
-            firstActiveDate={insights.heatmap.firstActiveDate}
-            weeksAgo={options.weeksAgo}
-            onChange={(weeksAgo) => updateOptions({ weeksAgo })}
-          />
-          <ActivityHeatmapCard heatmap={insights.heatmap} />
-          <ScreenerTrendCards trends={insights.screenerTrends} />
-          <DistortionsCard distortions={insights.distortions} dayCount={options.dayCount} />
+          {isFirstRenderDone && (
+            <SummaryCards insights={insights} options={options} updateOptions={updateOptions} />
+          )}
         </>
       ) : (
         <InsightsIntroduction />
