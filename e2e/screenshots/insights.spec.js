@@ -1,4 +1,4 @@
-const { test } = require("../support/test");
+const { expect, test } = require("../support/test");
 
 async function scrollToHeading(app, name) {
   await app.page
@@ -16,9 +16,14 @@ async function selectSeries(app, axis, name) {
 test("insights with months of data", async ({ app }) => {
   const { t } = app;
   await app.open("/insights", "demo");
+  await expect(app.page.getByText(t("insights:distortions.title"))).toBeVisible();
   await app.capture("insights");
+  await scrollToHeading(app, t("insights:review.title"));
+  await app.capture("insights-review");
   await scrollToHeading(app, t("habits:detail.heatmap"));
   await app.capture("insights-trends");
+  await scrollToHeading(app, t("insights:distortions.title"));
+  await app.capture("insights-patterns");
   await app.press(t("insights:period.30"), "radio");
   await app.press(t("insights:correlation.lag.nextDay"), "radio");
   await app.capture("insights-no-link");
@@ -41,4 +46,14 @@ test("insights with five years of data", async ({ app }) => {
   await app.press(t("previousMonth"));
   await scrollToHeading(app, t("tabs.insights"));
   await app.capture("insights-five-years");
+});
+
+test("insights and rewards with scores hidden", async ({ app }) => {
+  await app.open("/settings", "demo");
+  await app.press(app.t("settings:hideScores"), "switch");
+  await app.open("/insights", "demo");
+  await expect(app.page.getByText(app.t("insights:distortions.title"))).toBeVisible();
+  await app.capture("insights-scores-hidden");
+  await app.open("/rewards", "demo");
+  await app.capture("rewards-hidden");
 });

@@ -20,3 +20,10 @@ test("check-in and reflections", async ({ app }) => {
   await app.press(t("save"));
   await app.capture("reflection-prompts");
 });
+
+test("reflections with five years of data", async ({ app }) => {
+  await app.open("/reflections", "five-years");
+  await app.capture("reflections-five-years");
+  await app.page.getByRole("button", { name: "The phone call" }).first().click();
+  await app.capture("reflection-edit");
+});

@@ -22,3 +22,13 @@ test("rewards on first use", async ({ app }) => {
   await app.press(t("save"));
   await app.capture("rewards-first");
 });
+
+test("rewards with five years of data", async ({ app }) => {
+  await app.open("/rewards", "five-years");
+  await app.press(app.t("rewards:editLabel", { name: "A new novel" }));
+  await app.capture("reward-edit");
+  await app.press(app.t("close"));
+  await app.press(app.t("rewards:history.open"));
+  await app.press(app.t("rewards:history.filters.spent"), "radio");
+  await app.capture("rewards-history-spent");
+});
