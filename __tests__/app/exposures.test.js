@@ -233,6 +233,14 @@ describe("an open exposure without a timer, as after a restore", () => {
 });
 
 describe("a finished exposure", () => {
+  test("does not credit a fall in distress when a compulsion was noted", async () => {
+    await renderLadder("/exposures/exposure", {
+      exposures: [{ ...FINISHED, compulsionMinutes: [4] }],
+    });
+
+    expect(screen.getByText(/this still counts as practice/)).toBeOnTheScreen();
+  });
+
   test("can be edited without earning again", async () => {
     const runtime = await renderLadder("/exposures/exposure", { exposures: [FINISHED] });
 

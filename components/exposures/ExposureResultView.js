@@ -12,6 +12,13 @@ import { Notice } from "../ui/Notice";
 import { Typography } from "../ui/Typography";
 import { ExposureChartCard } from "./ExposureCharts";
 
+// A fall after a compulsion may be that compulsion's relief, so it is not credited to the exposure.
+function getMessageKey(exposure) {
+  if (exposure.compulsionMinutes.length > 0) return "result.withCompulsion";
+  const hasFallen = exposure.sudsAfter !== null && exposure.sudsAfter < getPeakSuds(exposure);
+  return hasFallen ? "result.lower" : "result.notLower";
+}
+
 export function ExposureResultView({ exposure }) {
   const { t } = useTranslation("exposures");
   const { formatTimestamp, formatDuration } = useFormatters();
@@ -24,7 +31,6 @@ export function ExposureResultView({ exposure }) {
   const { sudsBefore, sudsAfter, prediction, outcome } = exposure;
   const peakSuds = getPeakSuds(exposure);
   const durationMinutes = getDurationMinutes(exposure);
-  const hasFallen = sudsAfter !== null && sudsAfter < peakSuds;
 
   return (
     <RecordScreen
@@ -51,7 +57,7 @@ export function ExposureResultView({ exposure }) {
         ]}
       />
       <ExposureChartCard exposure={exposure} minimumMinutes={durationMinutes} />
-      <Notice tone="therapy" message={t(hasFallen ? "result.lower" : "result.notLower")} />
+      <Notice tone="therapy" message={t(getMessageKey(exposure))} />
       {(prediction !== "" || outcome !== "") && (
         <Card>
           {prediction !== "" && <LabelledText label={t("result.prediction")} text={prediction} />}

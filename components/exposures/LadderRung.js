@@ -44,7 +44,9 @@ export function LadderRung({ item, exposureCount, isNext, isFirst, isLast, onTog
         className={`my-1 flex-1 flex-row rounded-card border bg-card ${isNext ? "border-therapy" : "border-divider"}`}
       >
         <Touchable
-          aria-label={[item.text, ratingText, countText].join(", ")}
+          aria-label={[isNext && t("ladder.next"), item.text, countText, ratingText]
+            .filter(Boolean)
+            .join(", ")}
           className="flex-1 justify-center gap-0.5 py-3 pl-4"
           onPress={() => router.navigate(`/exposures/ladder/${item.id}`)}
         >

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { useRunningExposure } from "../../hooks/exposures/useRunningExposure";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useRecord } from "../../hooks/useRecords";
 import { formatTimerValue } from "../../utils/formatters";
 import { CrisisIconButton } from "../onboarding/OnboardingStep";
@@ -41,6 +42,7 @@ export function RunningExposureView({ exposure, elapsedSeconds, onFinish }) {
   const { formatDuration } = useFormatters();
   const item = useRecord("ladderItems", exposure.ladderItemId);
   const { reportCompulsion, ...rating } = useRunningExposure({ exposure, elapsedSeconds });
+  const isCompact = useIsCompactLayout();
   const { targetMinutes } = exposure;
   const elapsedMinutes = Math.floor(elapsedSeconds / 60);
 
@@ -68,11 +70,13 @@ export function RunningExposureView({ exposure, elapsedSeconds, onFinish }) {
           </Typography>
         )}
       </View>
+      {/* On a small screen the chart would push a due rating out of view. */}
+      {isCompact && <RatingCard {...rating} />}
       <ExposureChartCard
         exposure={exposure}
         minimumMinutes={Math.max(elapsedMinutes + 1, targetMinutes ?? 0)}
       />
-      <RatingCard {...rating} />
+      {!isCompact && <RatingCard {...rating} />}
       <Button variant="outline" label={t("session.compulsion")} onPress={reportCompulsion} />
     </ScreenLayout>
   );

@@ -30,6 +30,7 @@ export function PlanListField({ suggestions, value: items, error, onChange }) {
               isLabelHidden
               autoFocus={text === ""}
               label={t("form.ownItem", { number: ownIndex + 1 })}
+              placeholder={t("form.ownPlaceholder")}
               characterLimit={MAX_TEXT_LENGTH}
               value={text}
               onChange={(nextText) => replaceItem(index, nextText)}

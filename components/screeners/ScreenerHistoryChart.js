@@ -6,6 +6,7 @@ import { useTheme } from "../../context/ThemeContext";
 import { listBandRanges } from "../../domain/screeners/interpretation";
 import { RETAKE_INTERVAL_DAYS, SCREENERS } from "../../domain/screeners/scoring";
 import { useSetting } from "../../hooks/useSetting";
+import { sortByField } from "../../utils/collections";
 import { addDays, toDayNumber } from "../../utils/dates";
 import { getLocalDate } from "../../utils/times";
 import { AxisLabel } from "../charts/ChartFrame";
@@ -15,13 +16,30 @@ import { createDateAxis, createTicks } from "../charts/ticks";
 const CHART_HEIGHT = 180;
 const BAND_OPACITY_STEP = 0.035;
 const MAX_DOT_COUNT = 26;
+const LABEL_INSET = 6;
 
-function BandBackground({ type, xScale, yScale }) {
+/** Returns the `x` and `textAnchor` of a band's label: the third of the chart with the fewest `xs`. */
+function getLabelPosition(xs, [left, right]) {
+  const positions = [
+    { x: right - LABEL_INSET, textAnchor: "end" },
+    { x: left + LABEL_INSET, textAnchor: "start" },
+    { x: (left + right) / 2, textAnchor: "middle" },
+  ].map((position) => {
+    const reach = (right - left) / (position.textAnchor === "middle" ? 6 : 3);
+    return { position, pointCount: xs.filter((x) => Math.abs(x - position.x) <= reach).length };
+  });
+  return sortByField(positions, "pointCount")[0].position;
+}
+
+function BandBackground({ type, points, xScale, yScale }) {
   const { t } = useTranslation("screeners");
   const { colors } = useTheme();
   const [left, right] = xScale.range();
   return listBandRanges(type).map(({ band, minimumTotal, maximumTotal }, index) => {
     const top = yScale(Math.min(maximumTotal + 1, SCREENERS[type].maximumTotal));
+    const pointXs = points
+      .filter(({ y }) => y >= minimumTotal && y <= maximumTotal + 1)
+      .map(({ x }) => xScale(x));
     return (
       <G key={band}>
         <Rect
@@ -32,7 +50,11 @@ function BandBackground({ type, xScale, yScale }) {
           fill={colors.therapy}
           opacity={(index + 1) * BAND_OPACITY_STEP}
         />
-        <AxisLabel x={right - 6} y={top + 14} textAnchor="end" fill={colors.textBody}>
+        <AxisLabel
+          {...getLabelPosition(pointXs, xScale.range())}
+          y={top + 14}
+          fill={colors.textBody}
+        >
           {t(`bands.${band}`)}
         </AxisLabel>
       </G>
@@ -62,7 +84,7 @@ export function ScreenerHistoryChart({ type, results }) {
       yDomain={[0, maximumTotal]}
       yTicks={createTicks([...bands.map((band) => band.minimumTotal), maximumTotal], formatNumber)}
       series={[{ points, tone: "therapy", hasDots: points.length <= MAX_DOT_COUNT }]}
-      renderBackground={(scales) => <BandBackground type={type} {...scales} />}
+      renderBackground={(scales) => <BandBackground type={type} points={points} {...scales} />}
       summary={t(results.length === 1 ? "chart.singleSummary" : "chart.summary", {
         firstTotal: results[0].total,
         firstDate: formatDate(dates[0]),

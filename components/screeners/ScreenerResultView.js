@@ -12,7 +12,6 @@ import {
 import { useScreenerHistory } from "../../hooks/screeners/useScreenerHistory";
 import { useRecordDeletion } from "../../hooks/tools/useRecordDeletion";
 import { useSetting } from "../../hooks/useSetting";
-import { CrisisCard } from "../crisis/CrisisCard";
 import { RecordScreen } from "../tools/RecordScreen";
 import { Card } from "../ui/Card";
 import { FeatureRow } from "../ui/FeatureRow";
@@ -22,6 +21,7 @@ import { Section } from "../ui/Section";
 import { Typography } from "../ui/Typography";
 import { NextDateRow } from "./NextDateRow";
 import { ScreenerScoreCard } from "./ScreenerScoreCard";
+import { SelfHarmSupport } from "./SelfHarmSupport";
 
 const ICON_BY_DIRECTION = { lower: TrendingDown, higher: TrendingUp, same: Equal };
 
@@ -77,7 +77,7 @@ export function ScreenerResultView({ result }) {
       title={t(`names.${result.type}`)}
       editPath={`/screeners/${result.id}/edit`}
     >
-      {hasSelfHarmAnswer(result) && <CrisisCard />}
+      {hasSelfHarmAnswer(result) && <SelfHarmSupport />}
       <ScreenerScoreCard result={result} />
       {isModerateOrAbove(result.band) && (
         <Notice tone="therapy" icon={Stethoscope} message={t("result.talkToSomeone")} />

@@ -31,7 +31,7 @@ export function ToolGrid() {
   const layout = getTileLayout(halfWidthTitles, useWindowDimensions());
 
   return (
-    <View className="gap-1">
+    <View className="-mt-2 gap-0.5">
       {TOOL_GROUPS.map((group) => (
         <Section key={group.id} title={t(`groups.${group.id}`)}>
           <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>

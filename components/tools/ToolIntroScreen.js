@@ -8,13 +8,15 @@ import { StackHeader } from "../ui/StackHeader";
 import { LabelledText } from "./LabelledText";
 
 /** What a tool is for, with an example. It reads `intro.*` from the tool's `namespace`. */
-export function ToolIntro({ namespace }) {
+export function ToolIntro({ namespace, lessonId, children }) {
   const { t } = useTranslation(namespace);
   return (
     <NoDataView tone="therapy" title={t("intro.title")} message={t("intro.message")}>
       <Card>
         <LabelledText label={t("tools:example")} text={t("intro.example")} />
       </Card>
+      {children}
+      <LessonLink lessonId={lessonId} />
     </NoDataView>
   );
 }
@@ -27,9 +29,9 @@ export function ToolIntroScreen({ namespace, lessonId, actionLabel, onAction, ch
       header={<StackHeader title={t(`tiles.${namespace}.title`)} />}
       footer={<Button label={actionLabel} onPress={onAction} />}
     >
-      <ToolIntro namespace={namespace} />
-      {children}
-      <LessonLink lessonId={lessonId} />
+      <ToolIntro namespace={namespace} lessonId={lessonId}>
+        {children}
+      </ToolIntro>
     </ScreenLayout>
   );
 }

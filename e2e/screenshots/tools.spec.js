@@ -183,3 +183,29 @@ test("exposure", async ({ app }) => {
   await app.open("/exposures/session", "demo");
   await app.capture("exposure-none");
 });
+
+test("tools with OCD as a focus area and scores hidden", async ({ app }) => {
+  const { t } = app;
+  await app.open("/settings", "demo");
+  await app.press(t("settings:hideScores"), "switch");
+  await app.press(t("settings:focusAreas"));
+  await app.press(t("focusAreas.ocd"), "checkbox");
+  await app.press(t("back"));
+  await app.press(t("back"));
+  await app.press(t("tabs.tools"), "tab");
+  await openTool(app, "thoughts");
+  await app.press(t("thoughts:list.add"));
+  await app.capture("thought-obsession-notice");
+  await app.enterText(t("thoughts:steps.situation.question"), "I had no reply by evening.");
+  await app.press(t("back"));
+  await app.press(t("tools:continueDraft"));
+  await app.capture("thought-draft");
+  await app.press(t("back"));
+  await app.press(t("back"));
+  await openTool(app, "screeners");
+  await app.capture("screeners-scores-hidden");
+  await app.press(t("screeners:bands.moderate"));
+  await app.capture("screener-result-scores-hidden");
+  await app.press(t("screeners:delete.action"));
+  await app.capture("screener-delete");
+});

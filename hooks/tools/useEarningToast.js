@@ -12,13 +12,9 @@ export function useEarningToast() {
 
   return (collectionName, id) => {
     const state = store.getState();
-    const { amount } = selectRecord(
-      state,
-      "coinTransactions",
-      createCoinSource(collectionName, id),
-    );
-    showToast({
-      message: state.settings.areScoresHidden ? t("saved") : t("savedWithCoins", { amount }),
-    });
+    const transactionId = createCoinSource(collectionName, id);
+    const amount = selectRecord(state, "coinTransactions", transactionId)?.amount;
+    const hasVisibleCoins = amount !== undefined && !state.settings.areScoresHidden;
+    showToast({ message: hasVisibleCoins ? t("savedWithCoins", { amount }) : t("saved") });
   };
 }

@@ -8,6 +8,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { RowGroupItem } from "../../../components/ui/RowGroup";
 import { ListScreenLayout } from "../../../components/ui/ScreenLayout";
+import { Section } from "../../../components/ui/Section";
 import { StackHeader } from "../../../components/ui/StackHeader";
 import { useFormatters } from "../../../context/FormattersContext";
 import { useNewestFirst } from "../../../hooks/tools/useNewestFirst";
@@ -50,6 +51,7 @@ export default function AnalysisListScreen() {
       )}
     >
       <LessonLink lessonId="anxietyCycle" />
+      <Section title={t("common:history")} />
     </ListScreenLayout>
   );
 }

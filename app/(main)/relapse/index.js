@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { LessonLink } from "../../../components/lessons/LessonLink";
 import { TierContent } from "../../../components/relapse/TierContent";
 import { TierPicker } from "../../../components/relapse/TierPicker";
-import { RecordScreen } from "../../../components/tools/RecordScreen";
+import { DeleteRow, RecordHeader } from "../../../components/tools/RecordScreen";
 import { ToolIntroScreen } from "../../../components/tools/ToolIntroScreen";
+import { ScreenLayout } from "../../../components/ui/ScreenLayout";
 import { Typography } from "../../../components/ui/Typography";
 import { useFormatters } from "../../../context/FormattersContext";
 import { PLAN_SECTIONS } from "../../../domain/relapse/plan";
@@ -27,21 +28,29 @@ export default function RelapsePlanScreen() {
   }
   const firstSection = PLAN_SECTIONS.find((section) => section.tier === tier);
   return (
-    <RecordScreen
-      title={t("tools:tiles.relapse.title")}
-      editPath={`/relapse/edit?section=${firstSection.name}`}
-      deleteLabel={t("delete.action")}
-      onDelete={requestDelete}
+    <ScreenLayout
+      header={
+        <RecordHeader
+          title={t("tools:tiles.relapse.title")}
+          editPath={`/relapse/edit?section=${firstSection.name}`}
+        />
+      }
     >
       <Typography variant="prompt" role="heading">
         {t("question")}
       </Typography>
       <TierPicker label={t("question")} value={tier} onChange={setTier} />
       <TierContent plan={plan} tier={tier} />
-      {tier === "green" && <LessonLink lessonId="relapse" />}
-      <Typography variant="detail">
-        {t("updated", { date: formatTimestamp(plan.updatedAt) })}
-      </Typography>
-    </RecordScreen>
+      {/* Yellow and Red are read on a bad day, so they hold nothing but the plan. */}
+      {tier === "green" && (
+        <>
+          <LessonLink lessonId="relapse" />
+          <Typography variant="detail">
+            {t("updated", { date: formatTimestamp(plan.updatedAt) })}
+          </Typography>
+          <DeleteRow label={t("delete.action")} onPress={requestDelete} />
+        </>
+      )}
+    </ScreenLayout>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { CrisisCard } from "../../../components/crisis/CrisisCard";
 import { LessonLink } from "../../../components/lessons/LessonLink";
 import { NextDateRow } from "../../../components/screeners/NextDateRow";
 import { ScreenerHistoryChart } from "../../../components/screeners/ScreenerHistoryChart";
+import { SelfHarmSupport } from "../../../components/screeners/SelfHarmSupport";
 import { ToolIntro } from "../../../components/tools/ToolIntroScreen";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
@@ -61,17 +61,19 @@ export default function ScreenerListScreen() {
         value={type}
         onChange={setType}
       />
-      {hasSelfHarmDraft && <CrisisCard />}
+      {hasSelfHarmDraft && <SelfHarmSupport />}
       {hasResults ? (
-        <Card title={t(`topics.${type}`)}>
-          <ScreenerHistoryChart type={type} results={history.results} />
-          <NextDateRow history={history} />
-        </Card>
+        <>
+          <Card title={t(`topics.${type}`)}>
+            <ScreenerHistoryChart type={type} results={history.results} />
+            <NextDateRow history={history} />
+          </Card>
+          <LessonLink lessonId="screeners" />
+          <Section title={t("common:history")} />
+        </>
       ) : (
-        <ToolIntro namespace="screeners" />
+        <ToolIntro namespace="screeners" lessonId="screeners" />
       )}
-      <LessonLink lessonId="screeners" />
-      {hasResults && <Section title={t("common:history")} />}
     </ListScreenLayout>
   );
 }
