@@ -1,4 +1,3 @@
-import Info from "lucide-react-native/icons/info";
 import { useTranslation } from "react-i18next";
 import { CueSwitchRow } from "../../components/calming/cueControls";
 import { ExerciseEndLayout } from "../../components/calming/ExerciseEndLayout";
@@ -8,7 +7,6 @@ import { LessonLink } from "../../components/lessons/LessonLink";
 import { BodyFigure } from "../../components/relaxation/BodyFigure";
 import { BodyFigureRing } from "../../components/relaxation/BodyFigureRing";
 import { RelaxationSessionView } from "../../components/relaxation/RelaxationSessionView";
-import { Notice } from "../../components/ui/Notice";
 import { RowGroup } from "../../components/ui/RowGroup";
 import { useRelaxationScreen } from "../../hooks/relaxation/useRelaxationScreen";
 
@@ -36,9 +34,9 @@ export default function RelaxationScreen() {
     <ExerciseStartLayout
       namespace="relaxation"
       illustration={<BodyFigure size={startSize} />}
+      caution={t("start.safety")}
       onStart={start}
     >
-      <Notice tone="warning" icon={Info} message={t("start.safety")} />
       <RowGroup>
         <CueSwitchRow cue="voice" />
         <CueSwitchRow cue="haptics" />

@@ -35,7 +35,7 @@ export function BreathingSessionView({ timer, isPaused, togglePause, finish, clo
       footer={
         <View className="flex-row flex-wrap gap-2">
           {isPaused && (
-            <Button variant="secondary" className="grow" label={t("finish")} onPress={finish} />
+            <Button variant="outline" className="grow" label={t("finish")} onPress={finish} />
           )}
           <PauseButton isPaused={isPaused} className="grow" onPress={togglePause} />
         </View>

@@ -13,6 +13,6 @@ export function PauseButton({ isPaused, isIconOnly = false, onPress, className }
   };
   if (isIconOnly) return <IconButton {...buttonProps} />;
   return (
-    <Button {...buttonProps} variant={isPaused ? "primary" : "secondary"} className={className} />
+    <Button {...buttonProps} variant={isPaused ? "primary" : "outline"} className={className} />
   );
 }

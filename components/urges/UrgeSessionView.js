@@ -5,6 +5,7 @@ import { getGuidanceId } from "../../domain/urges/wave";
 import { useAnimatedElapsedMs } from "../../hooks/calming/useAnimatedElapsedMs";
 import { useExerciseCue } from "../../hooks/calming/useExerciseCue";
 import { useTimerClock } from "../../hooks/timers/useTimerClock";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { formatTimerValue } from "../../utils/formatters";
 import { ExerciseHeader } from "../calming/ExerciseHeader";
 import { GuidanceText } from "../calming/GuidanceText";
@@ -14,6 +15,9 @@ import { Typography } from "../ui/Typography";
 import { WaveScene } from "./WaveScene";
 
 const SCENE_HEIGHT_SHARE = 0.56;
+// In a short or compact window the waves stay low, clear of the guidance.
+const LOW_SCENE_HEIGHT_SHARE = 0.4;
+const SHORT_WINDOW_HEIGHT = 720;
 
 function Countdown({ timer }) {
   const { t } = useTranslation("urges");
@@ -35,16 +39,21 @@ function Countdown({ timer }) {
 export function UrgeSessionView({ timer, onFinish, onLeave }) {
   const { t } = useTranslation("urges");
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
+  const isSceneLow = isCompact || height < SHORT_WINDOW_HEIGHT;
+  const sceneHeight = height * (isSceneLow ? LOW_SCENE_HEIGHT_SHARE : SCENE_HEIGHT_SHARE);
   const animatedElapsedMs = useAnimatedElapsedMs(timer);
   const { urgeStart } = timer.details;
 
   return (
     <ScreenLayout
-      background={<WaveScene height={height * SCENE_HEIGHT_SHARE} elapsedMs={animatedElapsedMs} />}
+      background={
+        <WaveScene height={sceneHeight} hasMoon={!isCompact} elapsedMs={animatedElapsedMs} />
+      }
       header={<ExerciseHeader title={t("title")} onClose={onLeave} />}
       footer={
         <>
-          {Number.isInteger(urgeStart) && (
+          {Number.isInteger(urgeStart) && !isCompact && (
             <Typography tone="textStrong" className="pb-1 text-center">
               {t("session.startRating", { rating: urgeStart })}
             </Typography>
@@ -53,7 +62,7 @@ export function UrgeSessionView({ timer, onFinish, onLeave }) {
         </>
       }
     >
-      <View className="max-h-14 grow" />
+      {!isSceneLow && <View className="h-14" />}
       <Countdown timer={timer} />
     </ScreenLayout>
   );

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
-import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -33,6 +32,7 @@ export function UrgeStartView({ hasUnratedSession, onStart }) {
           />
         </View>
       }
+      caution={t("start.safety")}
       onStart={() => onStart(urgeStart)}
     >
       {hasUnratedSession && (
@@ -43,7 +43,6 @@ export function UrgeStartView({ hasUnratedSession, onStart }) {
         />
       )}
       <UrgeRatingCard label={t("rating.start")} value={urgeStart} onChange={setUrgeStart} />
-      <Notice tone="warning" icon={Info} message={t("start.safety")} />
       <RowGroup>
         <ListRow
           icon={ChartNoAxesColumn}

@@ -100,12 +100,12 @@ function Moon({ height }) {
  * Layered waves at the shared value `elapsedMs` of a session, or a still picture at `stillAtMs`.
  * With reduced motion only the water level changes.
  */
-export function WaveScene({ height, elapsedMs, stillAtMs = 0 }) {
+export function WaveScene({ height, elapsedMs, stillAtMs = 0, hasMoon = true }) {
   const stillElapsedMs = useSharedValue(stillAtMs);
   const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden className="mt-auto self-stretch overflow-hidden" style={{ height }}>
-      <Moon height={height} />
+      {hasMoon && <Moon height={height} />}
       {LAYERS.map((layer) => (
         <WaveLayer
           key={layer.tint}
