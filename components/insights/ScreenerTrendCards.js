@@ -12,8 +12,12 @@ function ScreenerTrendCard({ type, results }) {
   const { formatTimestamp } = useFormatters();
   const areScoresHidden = useSetting("areScoresHidden");
   const latestResult = results.at(-1);
+  const title = t("screeners.cardTitle", {
+    topic: t(`screeners:topics.${type}`),
+    name: t(`screeners:names.${type}`),
+  });
   return (
-    <Card title={t(`screeners:names.${type}`)} detail={formatTimestamp(latestResult.at)}>
+    <Card title={title} detail={formatTimestamp(latestResult.at)}>
       <Typography>
         {t("screeners.latest", { band: t(`screeners:bands.${latestResult.band}`) })}
       </Typography>

@@ -2,14 +2,14 @@ import { scaleLinear } from "d3-scale";
 import Activity from "lucide-react-native/icons/activity";
 import BatteryLow from "lucide-react-native/icons/battery-low";
 import Bed from "lucide-react-native/icons/bed";
-import Brain from "lucide-react-native/icons/brain";
 import Footprints from "lucide-react-native/icons/footprints";
 import ListChecks from "lucide-react-native/icons/list-checks";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Moon from "lucide-react-native/icons/moon";
 import MoonStar from "lucide-react-native/icons/moon-star";
-import Mountain from "lucide-react-native/icons/mountain";
+import Signal from "lucide-react-native/icons/signal";
 import Smile from "lucide-react-native/icons/smile";
-import Waves from "lucide-react-native/icons/waves";
+import WavesHorizontal from "lucide-react-native/icons/waves-horizontal";
 import { extent } from "simple-statistics";
 import { PERCENT_BY_TIER } from "../../domain/habits/tiers";
 import { createTicks } from "../charts/ticks";
@@ -23,9 +23,9 @@ const ICONS = {
   pain: Activity,
   fatigue: BatteryLow,
   activityMinutes: Footprints,
-  urgeStrength: Waves,
-  exposureDistress: Mountain,
-  emotionIntensity: Brain,
+  urgeStrength: WavesHorizontal,
+  exposureDistress: Signal,
+  emotionIntensity: MessageSquareText,
   allHabits: ListChecks,
 };
 

@@ -1,10 +1,10 @@
-import Brain from "lucide-react-native/icons/brain";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Coins from "lucide-react-native/icons/coins";
 import Gift from "lucide-react-native/icons/gift";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Moon from "lucide-react-native/icons/moon";
-import Mountain from "lucide-react-native/icons/mountain";
-import Waves from "lucide-react-native/icons/waves";
+import Signal from "lucide-react-native/icons/signal";
+import WavesHorizontal from "lucide-react-native/icons/waves-horizontal";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { useFormatters } from "../../context/FormattersContext";
@@ -16,9 +16,9 @@ import { Typography } from "../ui/Typography";
 
 const ORIGIN_ICONS = {
   rewards: Gift,
-  thoughtRecords: Brain,
-  exposures: Mountain,
-  urgeSessions: Waves,
+  thoughtRecords: MessageSquareText,
+  exposures: Signal,
+  urgeSessions: WavesHorizontal,
   screenerResults: ClipboardList,
   sleepEntries: Moon,
 };

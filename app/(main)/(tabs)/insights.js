@@ -21,6 +21,7 @@ const PERIOD_DAY_COUNTS = [30, 90, 365];
 function SummaryCards({ insights, options, updateOptions }) {
   return (
     <>
+      <TimeSeriesCard correlation={insights.correlation} />
       <VotesCard
         votes={insights.votes}
         monthsAgo={options.monthsAgo}
@@ -69,7 +70,6 @@ export default function InsightsScreen() {
             onSelectSeries={selectSeries}
             onChangeLag={(lagDays) => updateOptions({ lagDays })}
           />
-          <TimeSeriesCard correlation={insights.correlation} />
           {isFirstRenderDone && (
             <SummaryCards insights={insights} options={options} updateOptions={updateOptions} />
           )}
