@@ -1,4 +1,9 @@
+import { z } from "zod";
 import { COLLECTIONS, DOCUMENTS } from "../domain/dataModel";
+import { memoizeByIdentity } from "../utils/memoize";
+
+/** A compiled schema validates several times faster. Each is compiled on first use, not at launch. */
+export const compileSchema = memoizeByIdentity(z.compile);
 
 /** Returns undefined when `text` is not JSON. */
 export function parseJson(text) {
@@ -17,7 +22,7 @@ export function parsePartition({ name, partition, text, partitionById }) {
   const storedRecords = parseJson(text);
   if (!Array.isArray(storedRecords)) return { value: [], rejectedValues: [text] };
 
-  const { schema } = COLLECTIONS[name];
+  const schema = compileSchema(COLLECTIONS[name].schema);
   const records = [];
   const rejectedValues = [];
   for (const storedRecord of storedRecords) {
