@@ -1,6 +1,8 @@
 import { DeviceEventEmitter, Linking, Platform } from "react-native";
-import { notifications } from "../../services/notifications";
 import { expoModules } from "../support/nativeModules";
+
+// The adapter is loaded after the native mocks are installed.
+const { notifications } = require("../../services/notifications");
 
 const {
   ExpoBackgroundNotificationTasksModule: backgroundTasks,

@@ -1,7 +1,9 @@
 import { AppRegistry, PixelRatio, Platform } from "react-native";
-import { TextWidget } from "react-native-android-widget";
-import { widget } from "../../services/widget";
 import { androidWidgetModule } from "../support/nativeModules";
+
+// The library and the adapter are loaded after the native mocks are installed.
+const { TextWidget } = require("react-native-android-widget");
+const { widget } = require("../../services/widget");
 
 const WIDGET_INFO = { widgetName: "Habits", widgetId: 7, width: 300, height: 200 };
 

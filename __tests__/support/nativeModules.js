@@ -1,5 +1,5 @@
 // Mocks at the native boundary, so that each library's own JavaScript runs. A library reads its
-// native module when it is loaded, so import this file first.
+// native module when it is loaded, so load it with `require` after importing this file.
 import { NativeModulesProxy } from "expo-modules-core";
 import { NativeModules } from "react-native";
 import appConfig from "../../app.config";
