@@ -14,7 +14,7 @@ import { useSetting } from "../hooks/useSetting";
 export default function CrisisScreen() {
   const { t } = useTranslation("crisis");
   const isOnboarded = useSetting("onboarded");
-  // On a small screen the first call button has priority over the icon.
+  // On a small screen the first call button has priority over the icon and the title.
   const isCompact = useIsCompactLayout();
   const close = isOnboarded ? goBack : () => router.dismissTo("/onboarding");
   return (
@@ -24,7 +24,7 @@ export default function CrisisScreen() {
           <IconTile icon={LifeBuoy} tone="danger" />
         </View>
       )}
-      <Typography variant={isCompact ? "prompt" : "title"} role="heading">
+      <Typography variant={isCompact ? "heading" : "title"} role="heading">
         {t("title")}
       </Typography>
       <CrisisCard />

@@ -15,7 +15,8 @@ const SHORT_WINDOW_HEIGHT = 720;
 
 export function Keypad({ isDisabled, onDigit, onDelete }) {
   const { t } = useTranslation("pin");
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < SHORT_WINDOW_HEIGHT;
   const keyClass = `max-w-[96px] flex-1 items-center justify-center rounded-card ${isShortWindow ? "py-1.5" : "py-4"}`;
 
   const renderDigit = (digit) => (
