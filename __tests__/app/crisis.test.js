@@ -172,6 +172,20 @@ describe("entry points", () => {
     expect(screen.getByText("Get started")).toBeOnTheScreen();
   });
 
+  test("the render error screen offers the numbers", async () => {
+    const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+    // Settings reads appInfo.version, so it throws.
+    await renderApp({ path: "/settings", services: { appInfo: null } });
+    consoleError.mockRestore();
+
+    await press("Get help now");
+
+    expect(
+      screen.getByText("This screen had a problem", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+    expect(getButton("Call 116 123")).toBeOnTheScreen();
+  });
+
   test("the storage error screen offers any country's numbers without a request", async () => {
     const services = await createTestServices();
     services.keyValueStorage.unreadableKeys.add("cairnwell:manifest");

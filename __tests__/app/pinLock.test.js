@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { createStandInServices } from "../../dev/createStandInServices";
+import { createNotificationsStandIn } from "../../dev/standIns/notifications";
 import { selectRecords } from "../../store/records";
 import { updateSettings } from "../../store/settings";
 import { createHabitFixture } from "../support/fixtures";
@@ -129,6 +130,19 @@ describe("locking", () => {
     await enterPin(PIN);
 
     expect(screen.getByDisplayValue("the garden")).toBeVisible();
+  });
+
+  test("unlocking returns to a timer that kept running", async () => {
+    const runtime = await renderUnlockedApp({
+      path: "/urges",
+      services: { notifications: createNotificationsStandIn({ permission: "granted" }) },
+    });
+    await press("Start");
+    await backgroundApp(runtime, 60_000);
+
+    await enterPin(PIN);
+
+    expect(screen.getByText("4:00")).toBeVisible();
   });
 
   test("an open confirmation is hidden until unlocking", async () => {

@@ -9,6 +9,11 @@ const VISIBLE_STYLE = { flex: 1 };
 // With display: "none", iOS would destroy the native views and their scroll positions.
 const HIDDEN_STYLE = { flex: 1, opacity: 0, pointerEvents: "none" };
 
+// A hidden field with autoFocus would otherwise open the keyboard over the keypad.
+function blurTarget(event) {
+  event.target.blur();
+}
+
 /**
  * Hides `children` while the app is locked or in the app switcher. They stay mounted, so links
  * navigate and forms keep their values. Their sheets open in a FeedbackScope of their own, which is
@@ -25,6 +30,7 @@ export function PinGate({ children }) {
       <View
         collapsable={false}
         aria-hidden={isHidden}
+        onFocus={isLocked ? blurTarget : undefined}
         style={isHidden ? HIDDEN_STYLE : VISIBLE_STYLE}
       >
         {/* A new key discards the screens and sheets that still hold deleted records. */}

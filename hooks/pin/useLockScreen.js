@@ -17,10 +17,10 @@ export function useLockScreen() {
   // Back must not act on the hidden screens.
   useBackHandler(true, () => BackHandler.exitApp());
 
-  // A hidden screen may have a focused field, also one that a link has just opened.
+  // A hidden screen may have a focused field.
   useEffect(() => {
     Keyboard.dismiss();
-  }, [pathname]);
+  }, []);
 
   return {
     pinPadProps: { error, lockoutSecondCount, onComplete: verify },
