@@ -129,9 +129,9 @@ describe("marking a dose", () => {
 
   test("a second tap on an as-needed medication asks first", async () => {
     await renderDiary({ times: [] });
-    await press(/^Taken just now/);
+    await press(/^Log a dose now/);
 
-    await press(/^Taken just now/);
+    await press(/^Log a dose now/);
 
     expect(screen.getByText("Sertraline is already marked as taken at 09:00.")).toBeOnTheScreen();
   });

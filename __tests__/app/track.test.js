@@ -125,13 +125,13 @@ describe("pacing", () => {
 
     await enterText("Minutes", "60");
 
-    expect(screen.queryByText(/^Boom day/)).toBeNull();
+    expect(screen.queryByText(/^Boom day:/)).toBeNull();
   });
 
   test("the list warns on a boom day", async () => {
     await renderPacing([YESTERDAY_ENTRY, createPacingEntryFixture(TODAY, 61)]);
 
-    expect(screen.getByText(/^Boom day/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Boom day:/)).toBeOnTheScreen();
   });
 
   test("a recent activity fills in its name and minutes", async () => {

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
@@ -34,6 +34,7 @@ export function DoseRow({ medication, slot }) {
   const markDose = useMarkDose(medication, slot);
   const title = [medication.name, medication.dose].filter(Boolean).join(" · ");
   const logs = slot?.logs ?? [];
+  const isTaken = logs.some((log) => log.taken);
   const time = slot && formatTime(slot.scheduledTime);
   const timeText = slot?.date < today ? t("dose.yesterdayAt", { time }) : time;
   const getButtonProps = (label) => ({
@@ -69,8 +70,8 @@ export function DoseRow({ medication, slot }) {
         )}
         <Chip
           {...getButtonProps(t(slot ? "dose.taken" : "dose.takeNow"))}
-          icon={slot ? Check : Plus}
-          isSelected={logs.some((log) => log.taken)}
+          icon={isTaken ? CircleCheck : Circle}
+          isSelected={isTaken}
           onPress={() => markDose(true)}
         />
       </View>

@@ -51,7 +51,7 @@ export function PacingChartCard({ days }) {
             height={yScale(0) - yScale(minutes)}
             rx={3}
             fill={isBoom ? colors.warning : colors.therapy}
-            opacity={isBoom ? 0.85 : 0.45}
+            opacity={0.5}
           />
         ),
     );
@@ -71,6 +71,7 @@ export function PacingChartCard({ days }) {
       <ChartLegend
         items={[
           { label: t("fields.minutes"), tone: "therapy" },
+          { label: t("chart.boomDay"), tone: "warning" },
           { label: t("baseline"), tone: "textStrong" },
           { label: t("threshold"), tone: "warning", isOutlined: true },
         ]}

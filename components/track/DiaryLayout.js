@@ -28,9 +28,7 @@ export function DiaryLayout({ diary, diaryPicker, lessonId, isEmpty, children, .
       {...listProps}
     >
       <TabHeader title={t("common:tabs.track")}>
-        {!isEmpty && (
-          <Button isPill variant="outline" icon={Plus} label={t("add")} onPress={openNewForm} />
-        )}
+        <Button isPill variant="outline" icon={Plus} label={t("add")} onPress={openNewForm} />
       </TabHeader>
       {diaryPicker}
       {isEmpty ? (

@@ -1,35 +1,9 @@
 import { View } from "react-native";
-import Svg, { Circle, G, Path } from "react-native-svg";
-import { useTheme } from "../../context/ThemeContext";
+import { MoodFace } from "../checkIns/MoodFace";
 import { Touchable } from "../ui/Touchable";
 import { Typography } from "../ui/Typography";
 
-const MOUTH_PATH_BY_VALUE = {
-  1: "M7.5 17Q12 10 16.5 17",
-  2: "M8.5 16Q12 13.5 15.5 16",
-  3: "M8.5 15H15.5",
-  4: "M8.5 14.5Q12 17.5 15.5 14.5",
-  5: "M7.5 13.5C8.5 19.5 15.5 19.5 16.5 13.5Z",
-};
 const VALUES = [1, 2, 3, 4, 5];
-
-function Face({ value, tone }) {
-  const { colors } = useTheme();
-  return (
-    <Svg aria-hidden width={28} height={28} viewBox="0 0 24 24">
-      <G
-        fill="none"
-        stroke={colors[tone]}
-        strokeWidth={1.6}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Circle cx={12} cy={12} r={10} />
-        <Path d={`M9 9v1M15 9v1${MOUTH_PATH_BY_VALUE[value]}`} />
-      </G>
-    </Svg>
-  );
-}
 
 /** A rating from 1 to 5 in one tap. `getValueLabel(value)` names each value. */
 export function FaceScale({ label, value, getValueLabel, onChange }) {
@@ -55,7 +29,7 @@ export function FaceScale({ label, value, getValueLabel, onChange }) {
               className={`flex-1 items-center justify-center rounded-control ${isSelected ? "bg-action" : "bg-inset"}`}
               onPress={() => onChange(optionValue)}
             >
-              <Face value={optionValue} tone={isSelected ? "onAction" : "textBody"} />
+              <MoodFace mood={optionValue} tone={isSelected ? "onAction" : "textBody"} />
             </Touchable>
           );
         })}

@@ -55,7 +55,6 @@ export function WeekDotsCard({
           <DayRowsChart
             days={days}
             minutes={[...minutes, ...DAYTIME_MINUTES]}
-            summary={summary}
             renderDay={renderDay}
           />
           <ChartLegend
@@ -64,6 +63,7 @@ export function WeekDotsCard({
               { label: outlinedLabel, tone, isOutlined: true },
             ]}
           />
+          <Typography variant="detail">{summary}</Typography>
         </>
       )}
     </Card>

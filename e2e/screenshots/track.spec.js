@@ -23,7 +23,14 @@ test("track: first use", async ({ app }) => {
   await app.press(t("meals:empty.action"));
   await app.capture("meals-form");
   await app.press(t("save"));
-  await app.capture("meals-first-entry");
+  await app.press(t("meals:add"));
+  await app.press(t("track:form.time"));
+  for (let hourCount = 0; hourCount < 5; hourCount += 1) {
+    await app.press(t("decrease", { label: "Hour" }));
+  }
+  await app.press(t("done"));
+  await app.press(t("save"));
+  await app.capture("meals-gap");
 
   await selectDiary(app, "pacing");
   await app.capture("pacing-empty");

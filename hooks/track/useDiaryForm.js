@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useFeedback } from "../../context/FeedbackContext";
 import { useDraftForm } from "../forms/useDraftForm";
 import { goBack } from "../goBack";
 import { useDeleteConfirmation } from "../useDeleteConfirmation";
@@ -11,14 +10,12 @@ import { useDeleteConfirmation } from "../useDeleteConfirmation";
  */
 export function useDiaryForm({ collectionName, record, onSave, getDeleteOptions, ...formOptions }) {
   const { t } = useTranslation("track");
-  const { showToast } = useFeedback();
   const confirmDelete = useDeleteConfirmation();
   const draftForm = useDraftForm({
     draftKey: `${collectionName}:${record?.id ?? "new"}`,
     ...formOptions,
     onSubmit(values) {
       goBack();
-      showToast({ message: t("form.saved") });
       onSave(values);
     },
   });
