@@ -13,10 +13,10 @@ import { Typography } from "../ui/Typography";
 import { TIER_APPEARANCE } from "./tierAppearance";
 
 // On a bad day the user needs what to do before how to recognise it.
-const LIST_NAMES_BY_TIER = {
+const SECTION_NAMES_BY_TIER = {
   green: ["green"],
   yellow: ["yellowActions", "yellowSigns"],
-  red: ["redActions", "redSigns"],
+  red: ["contacts", "redActions", "redSigns"],
 };
 
 function SectionCard({ name, isEmpty, children }) {
@@ -66,29 +66,33 @@ function ContactButton({ contact }) {
   );
 }
 
+function PlanSection({ plan, tier, name }) {
+  return (
+    <SectionCard name={name} isEmpty={plan[name].length === 0}>
+      {plan[name].map((entry, index) =>
+        name === "contacts" ? (
+          <ContactButton key={index} contact={entry} />
+        ) : (
+          <PlanItem key={index} text={entry} tone={TIER_APPEARANCE[tier].tone} />
+        ),
+      )}
+    </SectionCard>
+  );
+}
+
+/** Empty sections come last, so that they never push the crisis card down. */
 export function TierContent({ plan, tier }) {
   const { t } = useTranslation("relapse");
-  const isRed = tier === "red";
+  const names = SECTION_NAMES_BY_TIER[tier];
+  const renderSection = (name) => <PlanSection key={name} plan={plan} tier={tier} name={name} />;
   return (
     <>
       <Typography tone="textStrong" className="py-1">
         {t(`tiers.${tier}.message`)}
       </Typography>
-      {isRed && (
-        <SectionCard name="contacts" isEmpty={plan.contacts.length === 0}>
-          {plan.contacts.map((contact, index) => (
-            <ContactButton key={index} contact={contact} />
-          ))}
-        </SectionCard>
-      )}
-      {LIST_NAMES_BY_TIER[tier].map((name) => (
-        <SectionCard key={name} name={name} isEmpty={plan[name].length === 0}>
-          {plan[name].map((text, index) => (
-            <PlanItem key={index} text={text} tone={TIER_APPEARANCE[tier].tone} />
-          ))}
-        </SectionCard>
-      ))}
-      {isRed && <CrisisCard />}
+      {names.filter((name) => plan[name].length > 0).map(renderSection)}
+      {tier === "red" && <CrisisCard />}
+      {names.filter((name) => plan[name].length === 0).map(renderSection)}
     </>
   );
 }

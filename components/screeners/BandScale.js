@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { listBandRanges } from "../../domain/screeners/interpretation";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useSetting } from "../../hooks/useSetting";
 import { Typography } from "../ui/Typography";
 
@@ -8,6 +9,7 @@ import { Typography } from "../ui/Typography";
 export function BandScale({ type, band }) {
   const { t } = useTranslation("screeners");
   const areScoresHidden = useSetting("areScoresHidden");
+  const isCompact = useIsCompactLayout();
   const ranges = listBandRanges(type);
   const bandIndex = ranges.findIndex((range) => range.band === band);
   return (
@@ -25,7 +27,7 @@ export function BandScale({ type, band }) {
           />
         ))}
       </View>
-      {areScoresHidden ? (
+      {areScoresHidden || isCompact ? (
         <View className="flex-row justify-between gap-3">
           <Typography variant="detail">{t(`bands.${ranges[0].band}`)}</Typography>
           <Typography variant="detail">{t(`bands.${ranges.at(-1).band}`)}</Typography>

@@ -25,7 +25,7 @@ function EmotionNameField({ value, onChange, ...fieldProps }) {
             role="radio"
             label={name}
             isSelected={name === value}
-            className="grow basis-1/4"
+            className="min-w-[30%] grow"
             onPress={() => onChange(name)}
           />
         ))}

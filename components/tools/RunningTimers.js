@@ -16,7 +16,9 @@ function TimerRow({ kind, status }) {
   const { t } = useTranslation("tools");
   const isExposure = kind === "exposure";
   return (
-    <View className={`rounded-card ${isExposure ? "bg-therapyTint" : "bg-calmTint"}`}>
+    <View
+      className={`rounded-card border bg-card ${isExposure ? "border-therapy" : "border-calm"}`}
+    >
       <ListRow
         leading={<IconTile icon={Timer} tone={isExposure ? "therapy" : "calm"} />}
         title={t(`timers.returnTo.${kind}`)}

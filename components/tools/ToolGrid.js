@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { PAGE_INSET } from "../../design/theme";
 import { useToolDetails } from "../../hooks/tools/useToolDetails";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Section } from "../ui/Section";
 import { TOOL_GROUPS } from "./toolCatalog";
 import { ToolTile } from "./ToolTile";
@@ -28,7 +29,8 @@ export function ToolGrid() {
   const halfWidthTitles = TOOL_GROUPS.flatMap(({ tools }) => tools)
     .filter(({ isFullWidth }) => !isFullWidth)
     .map(({ id }) => t(`tiles.${id}.title`));
-  const layout = getTileLayout(halfWidthTitles, useWindowDimensions());
+  const dimensions = useWindowDimensions();
+  const layout = useIsCompactLayout() ? "row" : getTileLayout(halfWidthTitles, dimensions);
 
   return (
     <View className="-mt-2 gap-0.5">

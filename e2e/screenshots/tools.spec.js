@@ -1,6 +1,7 @@
 const { test } = require("../support/test");
 
 const MS_PER_MINUTE = 60_000;
+const TOAST_DURATION_MS = 5000;
 
 async function openTool(app, id) {
   await app.press(app.t(`tools:tiles.${id}.title`));
@@ -43,6 +44,7 @@ test("first use of the thought record and the analysis", async ({ app }) => {
   await app.capture("thought-second-rating");
   await app.press(t("save"));
   await app.capture("thought-result");
+  await app.skipTime(TOAST_DURATION_MS);
   await app.press(t("back"));
   await app.press(t("back"));
 
@@ -178,6 +180,7 @@ test("exposure", async ({ app }) => {
   await rate(app, t("exposures:stale.sudsLabel"), -3);
   await app.press(t("exposures:finish.submit"));
   await app.capture("exposure-result");
+  await app.skipTime(TOAST_DURATION_MS);
   await app.press(t("edit"));
   await app.capture("exposure-edit");
   await app.open("/exposures/session", "demo");
@@ -190,9 +193,7 @@ test("tools with OCD as a focus area and scores hidden", async ({ app }) => {
   await app.press(t("settings:hideScores"), "switch");
   await app.press(t("settings:focusAreas"));
   await app.press(t("focusAreas.ocd"), "checkbox");
-  await app.press(t("back"));
-  await app.press(t("back"));
-  await app.press(t("tabs.tools"), "tab");
+  await app.open("/tools", "demo");
   await openTool(app, "thoughts");
   await app.press(t("thoughts:list.add"));
   await app.capture("thought-obsession-notice");
@@ -204,7 +205,10 @@ test("tools with OCD as a focus area and scores hidden", async ({ app }) => {
   await app.press(t("back"));
   await openTool(app, "screeners");
   await app.capture("screeners-scores-hidden");
-  await app.press(t("screeners:bands.moderate"));
+  await app.page
+    .getByRole("button", { name: t("screeners:bands.mild") })
+    .first()
+    .click();
   await app.capture("screener-result-scores-hidden");
   await app.press(t("screeners:delete.action"));
   await app.capture("screener-delete");

@@ -46,7 +46,7 @@ export default function ThoughtListScreen() {
       <TextField
         isLabelHidden
         label={t("list.search")}
-        placeholder={t("list.search")}
+        placeholder={t("list.searchPlaceholder")}
         returnKeyType="search"
         clearButtonMode="while-editing"
         autoCorrect={false}
