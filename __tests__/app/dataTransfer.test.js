@@ -212,6 +212,14 @@ describe("Loop import", () => {
     expect(listHabitNames(runtime)).toEqual([]);
   });
 
+  test("a habit that was not daily asks for its weekdays, also beside the button", async () => {
+    await openPreview();
+    await press(/^Stretch/, "checkbox");
+    await press("Continue");
+    await press("Import");
+    expect(screen.getAllByText("Choose at least one day.")).toHaveLength(2);
+  });
+
   test("going back to a step keeps its text", async () => {
     await openPreview();
     await press("Continue");

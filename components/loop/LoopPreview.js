@@ -18,19 +18,18 @@ import { StackHeader } from "../ui/StackHeader";
 import { Typography } from "../ui/Typography";
 import { LoopOmissions } from "./LoopOmissions";
 
+function describeDays(logs, { t, formatDate }) {
+  if (logs.length === 0) return t("noDays");
+  const start = formatDate(logs[0].date);
+  const end = formatDate(logs.at(-1).date);
+  const period = start === end ? start : t("common:dateRange", { start, end });
+  return `${t("dayCount", { count: logs.length })} · ${period}`;
+}
+
 function describePlan({ newLogs, existingHabit, archived }, { t, formatDate }) {
-  const dayTexts =
-    newLogs.length === 0
-      ? [t("noDays")]
-      : [
-          t("dayCount", { count: newLogs.length }),
-          t("common:dateRange", {
-            start: formatDate(newLogs[0].date),
-            end: formatDate(newLogs.at(-1).date),
-          }),
-        ];
-  if (existingHabit) return [...dayTexts, t("addsTo", { name: existingHabit.name })].join(" · ");
-  return [...dayTexts, ...(archived ? [t("archived")] : [])].join(" · ");
+  const days = describeDays(newLogs, { t, formatDate });
+  if (existingHabit) return `${days} · ${t("addsTo", { name: existingHabit.name })}`;
+  return archived ? `${days} · ${t("archived")}` : days;
 }
 
 function PlanItem({ plan, isSelected, onPress }) {

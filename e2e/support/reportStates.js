@@ -7,7 +7,7 @@ const { createAppStore } = require("../../store/createAppStore");
 const NOW_MS = Date.parse("2027-01-11T09:00:00.000Z");
 const WIDEST_NAME = "W".repeat(80);
 const LONG_NAME = "Sehr lange Gewohnheit mit Donaudampfschifffahrtsgesellschaft und vielen Wörtern";
-const LONGEST_BAND = "moderately severe";
+const LONGEST_BAND_RESULT = { answers: Array(9).fill(2), total: 18, band: "moderately severe" };
 const LONG_TEXT = `${LONG_NAME} `.repeat(25).trim();
 
 function createDataset(size) {
@@ -21,10 +21,9 @@ function createLargestDataset({ name, text }) {
   const collections = {
     ...dataset.collections,
     habits: habits.map((habit) => ({ ...habit, name })),
-    screenerResults: dataset.collections.screenerResults.map((result) => ({
-      ...result,
-      band: LONGEST_BAND,
-    })),
+    screenerResults: dataset.collections.screenerResults.map((result) =>
+      result.type === "PHQ9" ? { ...result, ...LONGEST_BAND_RESULT } : result,
+    ),
     ladderItems: ladderItems.map((item) => ({ ...item, text })),
     thoughtRecords: thoughtRecords.map((record) => ({ ...record, thought: text, reframe: text })),
     medications: Array.from({ length: 20 }, (_, index) => ({
