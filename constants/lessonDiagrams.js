@@ -27,8 +27,8 @@ export const LESSON_DIAGRAMS = {
   urgeSurfing: {
     type: "curves",
     curves: [
-      { id: "actual", style: "main", values: [8, 18, 44, 66, 70, 54, 32, 18, 12] },
-      { id: "feared", style: "secondary", values: [8, 18, 44, 66, 80, 89, 94, 98, 100] },
+      { id: "actual", style: "main", values: [8, 16, 36, 60, 70, 60, 36, 18, 12] },
+      { id: "feared", style: "secondary", values: [8, 16, 36, 60, 77, 88, 94, 98, 100] },
     ],
   },
   regularEating: { type: "cycle" },

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { LESSON_IDS } from "../../constants/lessons";
 import { resources } from "../../locales/resources";
-import { advanceClock, press, relaunchApp, renderApp } from "../support/renderApp";
+import { advanceClock, navigateTo, press, relaunchApp, renderApp } from "../support/renderApp";
 
 async function scrollToEnd() {
   fireEvent(screen.getByText("Key points"), "endReached");
@@ -68,6 +68,34 @@ describe("the reader", () => {
     await press("Build a micro-habit");
 
     expect(screen.getByText("New habit")).toBeOnTheScreen();
+  });
+
+  test("opens the diary that the lesson's route names", async () => {
+    await renderApp({ path: "/learn" });
+    await press(/^Pacing and boom-and-bust/);
+
+    await press("Open the pacing log");
+
+    expect(
+      screen.getByRole("button", { name: /^Pacing and boom-and-bust, Lesson/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test("returns to the tool that opened the lesson, with no second copy in the stack", async () => {
+    await renderApp();
+    await navigateTo("/urges");
+    await press(/^How urge surfing works/);
+    await press("Try urge surfing");
+
+    await press(/^(Back|Close)$/);
+
+    expect(screen.getByText("Add your first habit")).toBeOnTheScreen();
+  });
+
+  test("lists the thought record's example of each distortion", async () => {
+    await renderApp({ path: "/lessons/distortions" });
+
+    expect(screen.getByText("It’s either perfect or a failure.")).toBeOnTheScreen();
   });
 
   test("opens the next lesson", async () => {

@@ -1,3 +1,4 @@
+import BellRing from "lucide-react-native/icons/bell-ring";
 import Brain from "lucide-react-native/icons/brain";
 import ChartNoAxesColumnIncreasing from "lucide-react-native/icons/chart-no-axes-column-increasing";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
@@ -8,7 +9,6 @@ import Hand from "lucide-react-native/icons/hand";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Moon from "lucide-react-native/icons/moon";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Repeat from "lucide-react-native/icons/repeat";
 import Scale from "lucide-react-native/icons/scale";
 import Shield from "lucide-react-native/icons/shield";
@@ -26,7 +26,7 @@ export const LESSON_APPEARANCE = {
   activation: { icon: Footprints, tone: "progress" },
   microHabits: { icon: Sprout, tone: "progress" },
   identity: { icon: HeartHandshake, tone: "progress" },
-  anxietyCycle: { icon: RefreshCw, tone: "therapy" },
+  anxietyCycle: { icon: BellRing, tone: "therapy" },
   panic: { icon: Hand, tone: "calm" },
   breathing: { icon: Wind, tone: "calm" },
   suds: { icon: ChartNoAxesColumnIncreasing, tone: "therapy" },

@@ -1,10 +1,15 @@
 const { test, expect } = require("../support/test");
 
+const LESSON_COUNT = 18;
+
 async function captureText(app, text, name) {
   await app.page
     .getByText(text, { exact: true })
     .last()
-    .evaluate((element) => element.scrollIntoView());
+    .evaluate((element) => {
+      element.style.scrollMarginTop = "32px";
+      element.scrollIntoView();
+    });
   await app.capture(name);
 }
 
@@ -18,25 +23,44 @@ test("lesson list and reader", async ({ app }) => {
   await captureText(app, t("lessons:reader.example"), "lesson-example");
   await captureText(app, t("lessons:reader.nextLesson"), "lesson-end");
   await app.press(t("back"));
-  await captureText(app, t("lessons:list.progress", { read: 1, total: 18 }), "learn-one-read");
+  await captureText(
+    app,
+    t("lessons:list.progress", { read: 1, total: LESSON_COUNT }),
+    "learn-one-read",
+  );
 });
 
-test("lesson diagrams", async ({ app }) => {
+const DIAGRAM_LESSON_IDS = {
+  "text diagrams": ["distortions", "activation", "suds"],
+  "curve diagrams": ["erp", "urgeSurfing", "pacing", "relapse"],
+};
+
+for (const [title, lessonIds] of Object.entries(DIAGRAM_LESSON_IDS)) {
+  test(title, async ({ app }) => {
+    const { t } = app;
+    await app.open("/learn", "empty");
+    for (const lessonId of lessonIds) {
+      await app.press(t(`lessonTexts:${lessonId}.title`));
+      await captureText(app, t(`lessons:diagrams.${lessonId}.title`), `lesson-${lessonId}`);
+      await app.press(t("back"));
+    }
+  });
+}
+
+test("every lesson read", async ({ app }) => {
   const { t } = app;
   await app.open("/learn", "empty");
-  for (const lessonId of [
-    "distortions",
-    "activation",
-    "suds",
-    "erp",
-    "urgeSurfing",
-    "pacing",
-    "relapse",
-  ]) {
-    await app.press(t(`lessonTexts:${lessonId}.title`));
-    await captureText(app, t(`lessons:diagrams.${lessonId}.title`), `lesson-${lessonId}`);
-    await app.press(t("back"));
+  await app.press(t("lessons:list.startHere", { minutes: 3 }));
+  for (let readCount = 1; readCount < LESSON_COUNT; readCount += 1) {
+    await app.page.getByText(t("lessons:reader.nextLesson")).scrollIntoViewIfNeeded();
+    await expect(
+      app.page.getByText(t("lessons:readingTimeRead", { minutes: 3 })).filter({ visible: true }),
+    ).toHaveCount(1);
+    await app.press(t("lessons:readingTime", { minutes: 3 }));
   }
+  await app.press(t("lessonTexts:relapse.actionLabel"));
+  await app.press(t("back"));
+  await app.capture("learn-all-read");
 });
 
 test("next step", async ({ app }) => {
