@@ -136,6 +136,15 @@ describe("marking a dose", () => {
     expect(screen.getByText("Sertraline is already marked as taken at 09:00.")).toBeOnTheScreen();
   });
 
+  test("the second-dose question closes the first dose's Undo toast", async () => {
+    await renderDiary();
+    await press(TAKE_BUTTON);
+
+    await press(TAKE_BUTTON);
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
   test("an open dose shows when the medication was last taken", async () => {
     await renderDiary({}, { doseLogs: [createDoseLogFixture({ at: "2027-01-10T08:05:00.000Z" })] });
 

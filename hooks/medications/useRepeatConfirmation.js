@@ -9,11 +9,13 @@ export function useRepeatConfirmation() {
   const { t } = useTranslation("medications");
   const store = useStore();
   const { formatTimestampTime } = useFormatters();
-  const { requestConfirmation } = useFeedback();
+  const { dismissFeedback, requestConfirmation } = useFeedback();
 
   return (medication, log, onSave) => {
     const repeatedLog = findRepeatedLog(store.getState(), log);
     if (!repeatedLog) return onSave();
+    // The first dose's Undo toast would cover the sheet's confirm button.
+    dismissFeedback();
     return requestConfirmation({
       title: t("repeat.title"),
       message: t("repeat.message", {
