@@ -1,25 +1,30 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
-import { useTheme } from "../../context/ThemeContext";
+import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Typography } from "./Typography";
 
-export function Toast({ message, tone = "action", actionLabel, onAction }) {
-  const { colors } = useTheme();
+const SHADOW_STYLE = { boxShadow: "0 6px 24px rgba(0, 0, 0, 0.28)" };
+
+/** `tone` is "progress" for a confirmation, or "warning" or "danger" for a problem. */
+export function Toast({ message, tone = "progress", actionLabel, onAction }) {
   return (
     <View
-      className="mx-page min-h-touch flex-row items-center rounded-control pl-4"
-      style={{ backgroundColor: colors[tone] }}
+      className="mx-page min-h-touch flex-row items-center gap-3 rounded-card border border-controlBorder bg-inset px-4"
+      style={SHADOW_STYLE}
     >
-      <Typography variant="control" weight={500} tone="onAction" className="flex-1 py-3 pr-4">
+      <Icon icon={tone === "progress" ? CircleCheck : CircleAlert} tone={tone} />
+      <Typography variant="control" weight={500} className="flex-1 py-3">
         {message}
       </Typography>
       {actionLabel && (
         <Touchable
           aria-label={actionLabel}
-          className="max-w-[45%] justify-center pr-4"
+          className="min-w-touch max-w-[45%] justify-center"
           onPress={onAction}
         >
-          <Typography variant="control" weight={700} tone="onAction">
+          <Typography variant="control" weight={700} tone={tone} className="text-right">
             {actionLabel}
           </Typography>
         </Touchable>
