@@ -16,7 +16,7 @@ module.exports = defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: "75%",
   reporter: "list",
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`,

@@ -98,7 +98,6 @@ export function createNotificationSynchronizer({ services, store, i18n }) {
   return {
     synchronize,
     start: () => subscribeToSelection(store, selectNotificationInputs, synchronize),
-    refreshPermission: createSerialTask(readPermission),
     /** Makes the next run in the foreground schedule every notification again. */
     invalidateSchedule() {
       isScheduleInvalid = true;

@@ -29,17 +29,12 @@ export function createRuntime(services) {
     if (isChanged) store.setState({ deviceLocale });
   }
 
-  async function refreshNotifications() {
-    await notificationSynchronizer.refreshPermission();
-    await notificationSynchronizer.synchronize();
-  }
-
   function handleAppStatus(status) {
     store.flush();
     if (status !== "active") return;
     refreshDeviceLocale();
     store.refreshToday();
-    refreshNotifications();
+    notificationSynchronizer.synchronize();
   }
 
   async function startOnce() {
@@ -60,7 +55,7 @@ export function createRuntime(services) {
     ];
     await pinLock.load();
     await store.load();
-    refreshNotifications();
+    notificationSynchronizer.synchronize();
   }
 
   return {

@@ -7,7 +7,7 @@ import { PAGE_INSET, TEXT_STYLES } from "../../design/theme";
 import { Typography } from "../ui/Typography";
 
 const MARGIN = { top: 10, right: 8, bottom: 24 };
-const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_CHARACTER_WIDTH = 7.75;
 const LABEL_GAP = 8;
 // The horizontal space around a chart inside a Card. It gives the width before the first layout.
 const CARD_INSET = 2 * (PAGE_INSET + 17);

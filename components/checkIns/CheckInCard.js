@@ -2,11 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCheckIn } from "../../hooks/checkIns/useCheckIn";
 import { Card } from "../ui/Card";
-import { Touchable } from "../ui/Touchable";
 import { Typography } from "../ui/Typography";
-import { MoodFace } from "./MoodFace";
-
-const MOODS = [1, 2, 3, 4, 5];
+import { FaceButtons } from "./FaceButtons";
 
 export function CheckInCard() {
   const { t } = useTranslation("checkIns");
@@ -22,27 +19,12 @@ export function CheckInCard() {
           {selectedMood ? t(`common:moods.${selectedMood}`) : t("optional")}
         </Typography>
       </View>
-      <View role="radiogroup" aria-label={t("title")} className="-mx-1 flex-row">
-        {MOODS.map((mood) => {
-          const isSelected = mood === selectedMood;
-          return (
-            <Touchable
-              key={mood}
-              role="radio"
-              aria-label={t(`common:moods.${mood}`)}
-              aria-checked={isSelected}
-              className="flex-1 px-1"
-              onPress={() => toggleMood(mood)}
-            >
-              <View
-                className={`grow items-center justify-center rounded-control ${isSelected ? "bg-action" : "bg-inset"}`}
-              >
-                <MoodFace mood={mood} tone={isSelected ? "onAction" : "textBody"} />
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      <FaceButtons
+        label={t("title")}
+        value={selectedMood}
+        getValueLabel={(mood) => t(`common:moods.${mood}`)}
+        onChange={toggleMood}
+      />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useRunningExposure } from "../../hooks/exposures/useRunningExposure";
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useRecord } from "../../hooks/useRecords";
 import { formatTimerValue } from "../../utils/formatters";
-import { CrisisIconButton } from "../onboarding/OnboardingStep";
+import { CrisisIconButton } from "../crisis/CrisisIconButton";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { ScreenLayout } from "../ui/ScreenLayout";

@@ -1,24 +1,10 @@
-import { router } from "expo-router";
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { useTranslation } from "react-i18next";
 import { ONBOARDING_STEPS } from "../../hooks/onboarding/useOnboarding";
-import { IconButton } from "../ui/IconButton";
+import { CrisisIconButton } from "../crisis/CrisisIconButton";
 import { ScreenLayout } from "../ui/ScreenLayout";
 import { StackHeader } from "../ui/StackHeader";
 import { StepProgress } from "../ui/StepProgress";
 import { Typography } from "../ui/Typography";
-
-export function CrisisIconButton() {
-  const { t } = useTranslation();
-  return (
-    <IconButton
-      icon={LifeBuoy}
-      tone="danger"
-      label={t("getHelpNow")}
-      onPress={() => router.navigate("/crisis")}
-    />
-  );
-}
 
 /** The frame of every step after the welcome screen. */
 export function OnboardingStep({ onboarding: { step, goToPreviousStep }, footer, children }) {

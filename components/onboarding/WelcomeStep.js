@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useLanguageChoice } from "../../hooks/settings/useLanguageChoice";
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
+import { CrisisIconButton } from "../crisis/CrisisIconButton";
 import { StorageNotice } from "../shell/StorageNotice";
 import { Button } from "../ui/Button";
 import { CairnMark } from "../ui/CairnMark";
@@ -15,7 +16,6 @@ import { FeatureRow } from "../ui/FeatureRow";
 import { OptionSheet } from "../ui/OptionSheet";
 import { ScreenLayout } from "../ui/ScreenLayout";
 import { Typography } from "../ui/Typography";
-import { CrisisIconButton } from "./OnboardingStep";
 
 const FEATURES = [
   { name: "tiers", icon: Layers, tone: "bronze" },

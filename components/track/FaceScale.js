@@ -1,11 +1,8 @@
 import { View } from "react-native";
-import { MoodFace } from "../checkIns/MoodFace";
-import { Touchable } from "../ui/Touchable";
+import { FaceButtons } from "../checkIns/FaceButtons";
 import { Typography } from "../ui/Typography";
 
-const VALUES = [1, 2, 3, 4, 5];
-
-/** A rating from 1 to 5 in one tap. `getValueLabel(value)` names each value. */
+/** FaceButtons under a heading that names the selected value. */
 export function FaceScale({ label, value, getValueLabel, onChange }) {
   return (
     <View className="gap-3">
@@ -17,23 +14,7 @@ export function FaceScale({ label, value, getValueLabel, onChange }) {
           {getValueLabel(value)}
         </Typography>
       </View>
-      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
-        {VALUES.map((optionValue) => {
-          const isSelected = optionValue === value;
-          return (
-            <Touchable
-              key={optionValue}
-              role="radio"
-              aria-label={getValueLabel(optionValue)}
-              aria-checked={isSelected}
-              className={`flex-1 items-center justify-center rounded-control ${isSelected ? "bg-action" : "bg-inset"}`}
-              onPress={() => onChange(optionValue)}
-            >
-              <MoodFace mood={optionValue} tone={isSelected ? "onAction" : "textBody"} />
-            </Touchable>
-          );
-        })}
-      </View>
+      <FaceButtons label={label} value={value} getValueLabel={getValueLabel} onChange={onChange} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Typography } from "./Typography";
 
 const VARIANTS = {
   primary: { surfaceClass: "bg-action", tone: "onAction" },
-  secondary: { surfaceClass: "bg-inset", tone: "textStrong" },
+  secondary: { surfaceClass: "border border-divider bg-inset", tone: "textStrong" },
   danger: { surfaceClass: "bg-dangerTint", tone: "danger" },
   plain: { surfaceClass: "", tone: "textBody" },
   outline: { surfaceClass: "border border-divider bg-card", tone: "textStrong" },

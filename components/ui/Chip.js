@@ -18,7 +18,7 @@ export function Chip({
       {...touchableProps}
       role={role}
       aria-checked={role === "button" ? undefined : Boolean(isSelected)}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control px-3.5 py-2 ${isSelected ? "bg-action" : "bg-inset"} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control border px-3 py-2 ${isSelected ? "border-action bg-action" : "border-divider bg-inset"} ${className}`}
     >
       {icon && <Icon icon={icon} size={16} tone={tone} />}
       <Typography variant="control" weight={500} tone={tone} className="shrink">

@@ -4,6 +4,7 @@ import { createContext, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { toast } from "sonner-native";
 import { useTheme } from "../../context/ThemeContext";
 import { PAGE_INSET, RADIUS } from "../../design/theme";
 import { IconButton } from "./IconButton";
@@ -62,11 +63,16 @@ export function Sheet({ title, onClose, children }) {
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current.present();
+    // A toast would cover the sheet's buttons.
+    toast.dismiss();
+    const modal = modalRef.current;
+    modal.present();
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
     return () => {
       isMountedRef.current = false;
       subscription.remove();
+      // Unmounting alone starts a closing animation that a layout change can interrupt.
+      modal.dismiss();
     };
   }, []);
 

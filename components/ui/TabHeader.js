@@ -8,7 +8,7 @@ export function TabHeader({ title, subtitle, children }) {
   const subtitleText = subtitle && <Typography>{subtitle}</Typography>;
   return (
     <View>
-      <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 pt-1">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-2 pt-1">
         <View className="shrink">
           <Typography variant="title" role="heading">
             {title}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelector, useServices } from "../../context/RuntimeContext";
 import { useTheme } from "../../context/ThemeContext";
+import { useLockState } from "../../hooks/pin/useLockState";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 
@@ -12,6 +13,7 @@ export function TimePickerSheet({ title, value, onChange, onClose }) {
   const { isDialog, Picker } = useServices().timePicker;
   const { colorScheme } = useTheme();
   const uses24HourClock = useSelector((state) => state.deviceLocale.uses24HourClock);
+  const isLocked = useLockState((state) => state.isLocked);
   const [time, setTime] = useState(value);
   const pickerProps = { time, uses24HourClock, colorScheme };
 
@@ -20,6 +22,8 @@ export function TimePickerSheet({ title, value, onChange, onClose }) {
     onChange(confirmedTime);
   }
 
+  // A system dialog is drawn above the lock screen.
+  if (isDialog && isLocked) return null;
   if (isDialog) return <Picker {...pickerProps} onChange={confirm} onDismiss={onClose} />;
   return (
     <Sheet title={title} onClose={onClose}>

@@ -1,7 +1,7 @@
 import { MAX_ACTIVE_HABIT_COUNT } from "../../constants/limits";
 import { BACKUP_APP_NAME, backupFileSchema } from "../../domain/backup/backupFile";
 import { FORMAT_VERSION } from "../../domain/dataModel";
-import { parseJson } from "../../storage/validation";
+import { compileSchema, parseJson } from "../../storage/validation";
 import { assertWithinSizeLimit, hasSignature } from "../fileChecks";
 import { TransferError } from "../TransferError";
 
@@ -48,7 +48,7 @@ export function parseBackupFile(bytes) {
   if (value?.app !== BACKUP_APP_NAME) throw new TransferError("otherApp");
   if (value.formatVersion > FORMAT_VERSION) throw new TransferError("newerVersion");
 
-  const result = backupFileSchema.safeParse(value);
+  const result = compileSchema(backupFileSchema).safeParse(value);
   if (!result.success) throw createIssueError(result.error.issues[0]);
   const { createdAt, collections, relapsePlan, settings } = result.data;
   if (collections.habits.filter((habit) => !habit.archived).length > MAX_ACTIVE_HABIT_COUNT) {

@@ -1,5 +1,4 @@
 import { registerRootComponent } from "expo";
-import { TextInput } from "react-native";
 import { createApp } from "../../runtime/createApp";
 import { createRuntime } from "../../runtime/createRuntime";
 import { appInfo } from "../../services/appInfo";
@@ -12,6 +11,7 @@ import { systemUi } from "../../services/systemUi";
 import { createStandInServices } from "../createStandInServices";
 import { applyScenarios } from "../scenarios/applyScenarios";
 import { createSecureStoreStandIn } from "../standIns/secureStore";
+import { adaptBottomSheet } from "./adaptBottomSheet";
 import { createBrowserFileServices } from "./createBrowserFileServices";
 import { createBrowserMediaServices } from "./createBrowserMediaServices";
 import { indexedDbStorage } from "./indexedDbStorage";
@@ -26,8 +26,7 @@ function readScenarioNames() {
 }
 
 export function startInBrowser() {
-  // The bottom sheet's text input calls this on blur, and react-native-web has only the older name.
-  TextInput.State.currentlyFocusedInput = () => null;
+  adaptBottomSheet();
 
   const scenarioNames = readScenarioNames();
   const services = {

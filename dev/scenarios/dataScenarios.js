@@ -2,6 +2,7 @@ import { createAppStore } from "../../store/createAppStore";
 import { mapValues } from "../../utils/collections";
 import { generateDataset } from "../demoData/generateDataset";
 
+export const DEMO_SIZE = { habitCount: 4, dayCount: 240 };
 const SEEDED_MARKER_KEY = "seeded";
 
 function createPrefixedStorage(storage, prefix) {
@@ -32,7 +33,7 @@ async function seedStorage(services, size) {
 }
 
 // Each scenario has its own key prefix, so it never touches data that was entered without it.
-function createDataScenario(size, name) {
+export function createDataScenario(size, name) {
   return (services) => {
     const storage = createPrefixedStorage(services.keyValueStorage, `scenario/${name}/`);
     const seeding = seedStorage({ ...services, keyValueStorage: storage }, size);
@@ -49,7 +50,7 @@ export const DATA_SCENARIOS = mapValues(
   {
     empty: { habitCount: 0, dayCount: 0 },
     week: { habitCount: 2, dayCount: 7 },
-    demo: { habitCount: 4, dayCount: 240 },
+    demo: DEMO_SIZE,
     "one-year": { habitCount: 12, dayCount: 365 },
     "three-years": { habitCount: 30, dayCount: 3 * 365 },
     "five-years": { habitCount: 12, dayCount: 5 * 365 },

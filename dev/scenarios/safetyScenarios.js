@@ -4,7 +4,7 @@ import { createFakeAdBanner } from "../fakeAd";
 import { createFakeCrisisSource } from "../fakeCrisis";
 import { createNetworkStandIn } from "../standIns/network";
 import { createSecureStoreStandIn } from "../standIns/secureStore";
-import { DATA_SCENARIOS } from "./dataScenarios";
+import { createDataScenario, DEMO_SIZE } from "./dataScenarios";
 
 const DEMO_PIN = "1234";
 const SEEDED_MARKER_KEY = "seeded";
@@ -15,12 +15,8 @@ async function seedDemoPin(services) {
   await services.secureStore.setItem(SEEDED_MARKER_KEY, "true");
 }
 
-// The demo data is nested in another scenario's key prefix, so "demo" itself never gets a PIN.
 function lockDemoData(services) {
-  const { keyValueStorage } = DATA_SCENARIOS.demo({
-    ...services,
-    ...DATA_SCENARIOS.empty(services),
-  });
+  const { keyValueStorage } = createDataScenario(DEMO_SIZE, "locked")(services);
   const { getItem, setItem, removeItem } = createSecureStoreStandIn(keyValueStorage, "secure/");
   const secureStore = { getItem, setItem, removeItem };
   const seeding = seedDemoPin({ ...services, secureStore });

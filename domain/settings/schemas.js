@@ -6,6 +6,7 @@ import { calmingSettingsShape } from "../calming/schemas";
 import { crisisSettingsShape } from "../crisis/schemas";
 import { createNullableField, timeField } from "../fields";
 import { lessonSettingsShape } from "../lessons/schemas";
+import { notificationDeviceSettingsShape } from "../notifications/schemas";
 import { pinDeviceSettingsShape } from "../pin/schemas";
 import { sleepSettingsShape } from "../sleep/schemas";
 import { suggestionSettingsShape } from "../suggestions/schemas";
@@ -38,7 +39,7 @@ export const settingsSchema = z.object({
 
 /** Settings of this phone only: never exported, and left unchanged by an import. */
 export const deviceSettingsSchema = z.object({
-  hasExplainedTimerNotifications: z.boolean().default(false),
+  ...notificationDeviceSettingsShape,
   ...pinDeviceSettingsShape,
   ...widgetDeviceSettingsShape,
 });

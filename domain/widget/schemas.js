@@ -1,7 +1,3 @@
 import { z } from "zod";
-import { notificationDeviceSettingsShape } from "../notifications/schemas";
 
-export const widgetDeviceSettingsShape = {
-  ...notificationDeviceSettingsShape,
-  areWidgetNamesShownWithPin: z.boolean().default(false),
-};
+export const widgetDeviceSettingsShape = { areWidgetNamesShownWithPin: z.boolean().default(false) };

@@ -3,7 +3,8 @@ const MAX_FULL_HEIGHT = 2200;
 // A browser has no system text size, so this enlarges each text element as a phone would.
 function scaleText(textScale) {
   const elements = [...document.querySelectorAll("[dir=auto], span, input, textarea")].filter(
-    (element) => !element.dataset.isScaled,
+    // On a phone the tab labels shrink to fit, which react-native-web does not implement.
+    (element) => !element.dataset.isScaled && !element.closest("[role=tab]"),
   );
   const sizes = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);

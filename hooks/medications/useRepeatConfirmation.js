@@ -9,13 +9,11 @@ export function useRepeatConfirmation() {
   const { t } = useTranslation("medications");
   const store = useStore();
   const { formatTimestampTime } = useFormatters();
-  const { dismissFeedback, requestConfirmation } = useFeedback();
+  const { requestConfirmation } = useFeedback();
 
   return (medication, log, onSave) => {
     const repeatedLog = findRepeatedLog(store.getState(), log);
     if (!repeatedLog) return onSave();
-    // The first dose's Undo toast would cover the sheet's confirm button.
-    dismissFeedback();
     return requestConfirmation({
       title: t("repeat.title"),
       message: t("repeat.message", {

@@ -56,6 +56,7 @@ export default function LadderScreen() {
       listFooter={
         <View className="gap-3 pt-4">
           <SafetyNotice />
+          <LessonLink lessonId="suds" />
           <LessonLink lessonId="erp" />
         </View>
       }

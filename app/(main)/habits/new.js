@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { HabitFields } from "../../../components/habits/HabitFields";
 import { TemplateButton } from "../../../components/habits/TemplateButton";
+import { LessonLink } from "../../../components/lessons/LessonLink";
 import { Button } from "../../../components/ui/Button";
 import { DraftNotice } from "../../../components/ui/DraftNotice";
 import { ScreenLayout } from "../../../components/ui/ScreenLayout";
@@ -18,6 +19,7 @@ export default function NewHabitScreen() {
       <DraftNotice {...draft} />
       <TemplateButton onSelect={(values) => form.reset(values)} />
       <HabitFields form={form} />
+      <LessonLink lessonId="microHabits" />
     </ScreenLayout>
   );
 }

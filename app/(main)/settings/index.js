@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { DataSettingsSection } from "../../../components/backup/DataSettingsSection";
-import { TimerAlertSettingsRow } from "../../../components/notifications/TimerAlertSettingsRow";
+import { NotificationSettingsRows } from "../../../components/notifications/NotificationSettingsRows";
 import { AboutSettingsSection } from "../../../components/settings/AboutSettingsSection";
 import { CrisisSettingsSection } from "../../../components/settings/CrisisSettingsSection";
 import { DailyReminderRows } from "../../../components/settings/DailyReminderRows";
@@ -24,7 +24,7 @@ export default function SettingsScreen() {
       <PreferenceSettingsSection />
       <Section title={t("sections.reminders")}>
         <DailyReminderRows />
-        <TimerAlertSettingsRow />
+        <NotificationSettingsRows />
       </Section>
       <HabitSettingsSection />
       <WidgetSettingsSection />

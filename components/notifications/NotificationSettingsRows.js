@@ -8,7 +8,7 @@ import { RowGroup } from "../ui/RowGroup";
 import { SwitchRow } from "../ui/SwitchRow";
 
 /** The settings that apply once notifications are allowed: habit names and exact alarms. */
-export function TimerAlertSettingsRow() {
+export function NotificationSettingsRows() {
   const { t } = useTranslation("notifications");
   const { isGranted, isPinEnabled, habitNames, hasExactAlarmSetting, openExactAlarmSettings } =
     useNotificationSettings();
