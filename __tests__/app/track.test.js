@@ -134,6 +134,15 @@ describe("pacing", () => {
     expect(screen.getByText(/^Boom day:/)).toBeOnTheScreen();
   });
 
+  test("the first entry is not saved with ratings that the user did not choose", async () => {
+    const { store } = await renderApp({ path: "/pacing/new" });
+    await enterText("What did you do?", "Gardening");
+
+    await press("Save");
+
+    expect(selectRecords(store.getState(), "pacingEntries")).toEqual([]);
+  });
+
   test("a recent activity fills in its name and minutes", async () => {
     const olderEntry = createPacingEntryFixture("2027-01-09", 25, { activity: "Gardening" });
     const { store } = await renderPacing([olderEntry, YESTERDAY_ENTRY]);

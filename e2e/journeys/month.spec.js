@@ -94,6 +94,7 @@ async function logActivity(app, minutes) {
   await app.press(/^Add (an )?activity/);
   await app.enterText("What did you do?", "Gardening");
   await app.enterText(/^Minutes/, String(minutes));
+  for (const label of ["Effort", "Fatigue after", "Pain"]) await app.press(`Decrease: ${label}`);
   await app.press("Save");
 }
 

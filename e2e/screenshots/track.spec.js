@@ -36,6 +36,10 @@ test("track: first use", async ({ app }) => {
   await app.capture("pacing-empty");
   await app.press(t("pacing:empty.action"));
   await app.enterText(t("pacing:fields.activity"), "Walking");
+  await app.capture("pacing-first-form");
+  for (const name of ["effort", "fatigueAfter", "pain"]) {
+    await app.press(t("increase", { label: t(`pacing:fields.${name}`) }));
+  }
   await app.press(t("save"));
   await app.capture("pacing-first-entry");
 

@@ -10,7 +10,14 @@ import { useDiaryForm } from "../track/useDiaryForm";
 import { useToday } from "../useToday";
 import { usePacingDay } from "./usePacingDay";
 
-const FIRST_ENTRY_VALUES = { activity: "", minutes: 15, effort: 3, fatigueAfter: 3, pain: 0 };
+// The ratings start unset, so that a value the user never chose cannot reach the report.
+const FIRST_ENTRY_VALUES = {
+  activity: "",
+  minutes: 15,
+  effort: null,
+  fatigueAfter: null,
+  pain: null,
+};
 
 /** The form for a new activity, or for `entry`. */
 export function usePacingForm(entry) {
