@@ -4,7 +4,7 @@ import { sortByField } from "../utils/collections";
 import { addDays, getMonth, listRecentDates, toDayNumber } from "../utils/dates";
 import { memoizeByIdentity } from "../utils/memoize";
 import { selectHabitHistory } from "./habitHistories";
-import { getRecordDate, selectRecords } from "./records";
+import { createRecordDayGetter, selectRecords } from "./records";
 
 const HEATMAP_DAY_COUNT = 365;
 const WEEK_DAY_COUNT = 7;
@@ -18,10 +18,7 @@ function listDayNumbers(state, name, records) {
   const cache = getPartitionCache(records);
   const cacheKey = `${state.timeZone} ${state.settings.dayStartTime}`;
   if (!cache.has(cacheKey)) {
-    // A sleep entry is written on the morning after its nightOf.
-    const offsetDays = name === "sleepEntries" ? 1 : 0;
-    const getDayNumber = (record) => toDayNumber(getRecordDate(state, name, record)) + offsetDays;
-    cache.set(cacheKey, records.map(getDayNumber));
+    cache.set(cacheKey, records.map(createRecordDayGetter(state, name)));
   }
   return cache.get(cacheKey);
 }
@@ -33,10 +30,12 @@ function countRecordsByDay(state, names, dates) {
   const startMonth = getMonth(addDays(dates[0], -PARTITION_MARGIN_DAYS));
   const endMonth = getMonth(addDays(dates.at(-1), PARTITION_MARGIN_DAYS));
   for (const name of names) {
+    // A sleep entry is written on the morning after its nightOf.
+    const firstDayNumber = name === "sleepEntries" ? startDayNumber - 1 : startDayNumber;
     for (const [month, records] of Object.entries(state[name].partitions)) {
       if (month < startMonth || month > endMonth) continue;
       for (const dayNumber of listDayNumbers(state, name, records)) {
-        const index = dayNumber - startDayNumber;
+        const index = dayNumber - firstDayNumber;
         if (index >= 0 && index < counts.length) counts[index] += 1;
       }
     }

@@ -1,11 +1,12 @@
 import { COLLECTIONS } from "../domain/dataModel";
 import { mapValues, sortByField } from "../utils/collections";
-import { addDays, getMonth } from "../utils/dates";
+import { addDays, fromDayNumber, getMonth, toDayNumber } from "../utils/dates";
 import { memoizeByIdentity } from "../utils/memoize";
-import { getLocalDate } from "../utils/times";
+import { createDayNumberGetter } from "../utils/times";
 import { putRecord, removeRecord } from "./changes";
 
-const DATE_LENGTH = "YYYY-MM-DD".length;
+// Every other dateField holds a timestamp.
+const DATE_ONLY_FIELDS = ["date", "nightOf"];
 
 const partitionSorters = mapValues(COLLECTIONS, ({ dateField }) =>
   memoizeByIdentity((records) => (dateField ? sortByField(records, dateField) : records)),
@@ -38,12 +39,16 @@ export function selectRecordCount(state, name) {
   return state[name].partitionById.size;
 }
 
-/** Returns the day of a record of the dated collection `name`, by the user's day start. */
+/** Returns a function from a record of the dated collection `name` to its day number, by the user's day start. */
+export function createRecordDayGetter({ timeZone, settings }, name) {
+  const { dateField } = COLLECTIONS[name];
+  if (DATE_ONLY_FIELDS.includes(dateField)) return (record) => toDayNumber(record[dateField]);
+  const getDayNumber = createDayNumberGetter({ timeZone, dayStartTime: settings.dayStartTime });
+  return (record) => getDayNumber(Date.parse(record[dateField]));
+}
+
 export function getRecordDate(state, name, record) {
-  const value = record[COLLECTIONS[name].dateField];
-  if (value.length === DATE_LENGTH) return value;
-  const { timeZone, settings } = state;
-  return getLocalDate(Date.parse(value), { timeZone, dayStartTime: settings.dayStartTime });
+  return fromDayNumber(createRecordDayGetter(state, name)(record));
 }
 
 /**

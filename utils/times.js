@@ -6,19 +6,17 @@ import { fromDayNumber, MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, toDayNumber 
 const MS_PER_WEEK = 7 * MS_PER_DAY;
 const cacheByTimeZone = new Map();
 
-function getTimeZoneCache(timeZone) {
-  if (!cacheByTimeZone.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hour12: false,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-    });
-    cacheByTimeZone.set(timeZone, { formatter, offsetByWeek: new Map() });
-  }
+function createTimeZoneCache(timeZone) {
+  const formatter = new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    hour12: false,
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+  });
+  cacheByTimeZone.set(timeZone, { formatter, offsetByWeek: new Map() });
   return cacheByTimeZone.get(timeZone);
 }
 
@@ -31,7 +29,8 @@ function readOffsetMs(formatter, epochMs) {
 
 // Intl calls are slow, so the offset is cached per week. A week with a clock change caches null.
 function getOffsetMs(epochMs, timeZone) {
-  const { formatter, offsetByWeek } = getTimeZoneCache(timeZone);
+  const { formatter, offsetByWeek } =
+    cacheByTimeZone.get(timeZone) ?? createTimeZoneCache(timeZone);
   const week = Math.floor(epochMs / MS_PER_WEEK);
   if (!offsetByWeek.has(week)) {
     const startOffsetMs = readOffsetMs(formatter, week * MS_PER_WEEK);
@@ -61,10 +60,15 @@ export function toTimestamp(epochMs) {
  * Returns the date that `epochMs` belongs to when a day begins at `dayStartTime`.
  * The app, the widget and notification actions all derive "today" from this function.
  */
-export function getLocalDate(epochMs, { timeZone, dayStartTime = "00:00" }) {
-  const localMs = epochMs + getOffsetMs(epochMs, timeZone);
+export function getLocalDate(epochMs, dayOptions) {
+  return fromDayNumber(createDayNumberGetter(dayOptions)(epochMs));
+}
+
+/** Returns getLocalDate as a function from `epochMs` to a day number, for converting many instants. */
+export function createDayNumberGetter({ timeZone, dayStartTime = "00:00" }) {
   const dayStartMs = toMinuteOfDay(dayStartTime) * MS_PER_MINUTE;
-  return fromDayNumber(Math.floor((localMs - dayStartMs) / MS_PER_DAY));
+  return (epochMs) =>
+    Math.floor((epochMs + getOffsetMs(epochMs, timeZone) - dayStartMs) / MS_PER_DAY);
 }
 
 export function getLocalTime(epochMs, timeZone) {
