@@ -66,7 +66,7 @@ function getScoredDate({ freezes, today }) {
 
 /**
  * Returns the score of `habit` on `today`: an integer from 0 to 100, or null with no eligible day.
- * `tierByDate` is a Map from date to tier. docs/calculation-rules.md states the rules.
+ * `tierByDate` is a Map from date to tier. docs/rules/habits.md states the rules.
  */
 export function computeConsistencyScore(input) {
   const { habit, tierByDate } = input;
