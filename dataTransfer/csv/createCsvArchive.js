@@ -11,8 +11,8 @@ import { formatCsv } from "./formatCsv";
 
 // The archive is made to be shared, and a draft is text that the user has not chosen to save.
 const TABLE_NAMES = Object.keys(BACKUP_COLLECTIONS).filter((name) => name !== "drafts");
-// Compression runs on the JavaScript thread, so the fastest level is used.
-const COMPRESSION_LEVEL = 1;
+// Compression would block the JavaScript thread for longer than all the other work together.
+const COMPRESSION_LEVEL = 0;
 
 function createFieldColumns(fields) {
   return Object.fromEntries(fields.map((field) => [field, (record) => record[field]]));
