@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "../../context/RuntimeContext";
+import { omitUnchangedFields } from "../../domain/drafts/draftValues";
 import { deleteRecord, saveRecord, selectRecord } from "../../store/records";
 import { useValidatedForm } from "./useValidatedForm";
 
@@ -8,9 +9,19 @@ import { useValidatedForm } from "./useValidatedForm";
  * and a killed app. Values must be JSON: use null for an unset one. A submission removes the draft.
  * The key of a form that edits a record is `<collection name>:<record id>`, so that deleting the
  * record deletes the draft. Also returns `isDraftRestored` and `discardDraft`.
+ *
+ * `volatileFieldNames` are the fields whose defaults can change while a draft exists, such as the
+ * current time. They stay out of the draft until the user changes one of them.
  */
-export function useDraftForm({ draftKey, schema, defaultValues, onSubmit }) {
+export function useDraftForm({
+  draftKey,
+  schema,
+  defaultValues,
+  volatileFieldNames = [],
+  onSubmit,
+}) {
   const store = useStore();
+  const initialValuesRef = useRef(defaultValues);
   const [restoredDraft, setRestoredDraft] = useState(() =>
     selectRecord(store.getState(), "drafts", draftKey),
   );
@@ -24,6 +35,11 @@ export function useDraftForm({ draftKey, schema, defaultValues, onSubmit }) {
     },
   });
 
+  const saveDraft = useEffectEvent((formValues) => {
+    const values = omitUnchangedFields(formValues, initialValuesRef.current, volatileFieldNames);
+    saveRecord(store, "drafts", { id: draftKey, values });
+  });
+
   useEffect(() => {
     let savedJson = JSON.stringify(form.getValues());
     return form.subscribe({
@@ -32,12 +48,13 @@ export function useDraftForm({ draftKey, schema, defaultValues, onSubmit }) {
         const json = JSON.stringify(values);
         if (json === savedJson) return;
         savedJson = json;
-        saveRecord(store, "drafts", { id: draftKey, values: JSON.parse(json) });
+        saveDraft(JSON.parse(json));
       },
     });
-  }, [draftKey, form, store]);
+  }, [form]);
 
   function discardDraft() {
+    initialValuesRef.current = defaultValues;
     form.reset(defaultValues);
     deleteRecord(store, "drafts", draftKey);
     setRestoredDraft(undefined);

@@ -13,9 +13,11 @@ export function useHabitLogForm({ habit, date, onClose }) {
   const confirmDelete = useDeleteConfirmation();
   const log = useSelector((state) => selectHabitLog(state, habit.id, date));
   const draftForm = useDraftForm({
-    draftKey: log ? `habitLogs:${log.id}` : `habits:${habit.id}:${date}`,
+    // The key omits the log's id, so the draft outlasts a tier button that creates the log.
+    draftKey: `habits:${habit.id}:${date}`,
     schema: habitLogFormSchema,
     defaultValues: { tier: log?.tier ?? "bronze", note: log?.note ?? "" },
+    volatileFieldNames: ["tier"],
     onSubmit(values) {
       onClose();
       saveHabitLog(store, { habitId: habit.id, date, ...values });
@@ -29,6 +31,7 @@ export function useHabitLogForm({ habit, date, onClose }) {
       id: log.id,
       title: t("log.deleteTitle"),
       message: t("log.deleteMessage", { date: formatDate(date, "long") }),
+      onDeleted: draftForm.discardDraft,
     });
   }
 

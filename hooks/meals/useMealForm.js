@@ -26,6 +26,7 @@ export function useMealForm(entry) {
       ...initialEntry,
       ...splitTimestamp(initialEntry.at, dayOptions),
     }),
+    volatileFieldNames: ["date", "time"],
     onSave: (values) => saveMealEntry(store, { entry, values }),
     getDeleteOptions: () => ({
       message: t("track:form.deleteMessage", {

@@ -31,6 +31,7 @@ export function useDoseForm(medication, log) {
     draftKey: log ? `doseLogs:${log.id}` : `medications:${medication.id}:dose`,
     schema: createDoseFormSchema({ dayOptions, getNowMs: store.getNowMs }),
     defaultValues: { date, time, taken, scheduledTime, sideEffects },
+    volatileFieldNames: ["date", "time", "scheduledTime", "taken"],
     onSave: (values) => saveDoseLog(store, createLog(values)),
     getDeleteOptions: () => ({
       message: t(log.isPillDeducted ? "dose.deleteMessageWithPill" : "track:form.deleteMessage", {

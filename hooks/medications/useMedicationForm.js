@@ -32,6 +32,7 @@ export function useMedicationForm(medication) {
     record: medication,
     schema: medicationFormSchema,
     defaultValues: { name, dose, times, pillsLeft, refillDate, initialPillsLeft: pillsLeft },
+    volatileFieldNames: ["pillsLeft", "initialPillsLeft", "refillDate"],
     onSave(values) {
       saveMedication(store, { medicationId: medication?.id, values });
       const hasReminder =

@@ -38,6 +38,7 @@ export function usePacingForm(entry) {
     record: entry,
     schema: pacingFormSchema,
     defaultValues,
+    volatileFieldNames: ["date"],
     onSave: (values) => saveRecord(store, "pacingEntries", { ...values, id }),
     getDeleteOptions: () => ({
       message: t("track:form.deleteMessage", {

@@ -41,6 +41,7 @@ export function useSleepForm(entry) {
     defaultValues: entry
       ? toSleepFormValues(entry)
       : createNewSleepValues(addDays(today, -1), lastEntry),
+    volatileFieldNames: ["nightOf"],
     onSave: (values) => saveSleepEntry(store, { entry, values, timeZone }),
     getDeleteOptions: () => ({
       message: t("form.deleteMessage", { date: formatDate(entry.nightOf, "long") }),
