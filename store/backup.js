@@ -1,4 +1,5 @@
 import { BACKUP_COLLECTIONS } from "../domain/backup/backupFile";
+import { isEarningTransaction } from "../domain/rewards/coins";
 import { addDays } from "../utils/dates";
 import { getLocalDate } from "../utils/times";
 import { selectRecordCount, selectRecords } from "./records";
@@ -7,12 +8,22 @@ const REMINDER_INTERVAL_DAYS = 30;
 // The user did not enter these as records, so a preview does not list them.
 const UNLISTED_COLLECTION_NAMES = ["coinTransactions", "drafts"];
 
+// replaceAll gives each earning record a transaction whose id is its source. One for the same
+// record under another id would pay it twice.
+function omitDuplicateEarnings(transactions) {
+  return transactions.filter(
+    (transaction) => transaction.id === transaction.source || !isEarningTransaction(transaction),
+  );
+}
+
 /**
  * Replaces all data with the parsed `backup`, or rejects and changes nothing. The user is in the
  * app afterwards, whatever the file says about onboarding.
  */
 export function restoreBackup(store, backup, onProgress) {
-  const { createdAt, collections, relapsePlan } = backup;
+  const { createdAt, relapsePlan } = backup;
+  const coinTransactions = omitDuplicateEarnings(backup.collections.coinTransactions);
+  const collections = { ...backup.collections, coinTransactions };
   const settings = { ...backup.settings, onboarded: true, lastBackupAt: createdAt };
   return store.replaceAll({ collections, relapsePlan, settings }, onProgress);
 }

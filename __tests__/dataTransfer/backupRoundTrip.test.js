@@ -67,6 +67,18 @@ test("the version 1 fixture restores with every record", async () => {
   });
 });
 
+test("a coin transaction with its own id does not pay its record twice", async () => {
+  const log = createHabitLogFixture({ id: "log" });
+  const collections = {
+    habits: [createHabitFixture()],
+    habitLogs: [log],
+    coinTransactions: [{ id: "1", at: log.createdAt, amount: 5, source: "habitLogs:log" }],
+  };
+  const store = await createStoreWithData();
+  await restoreBackup(store, parseBackupFile(createBackupBytes({ collections })));
+  expect(selectCoinBalance(store.getState())).toBe(5);
+});
+
 describe("an interrupted restore", () => {
   async function restoreWithWriteLimit(writeCount) {
     const services = await createTestServices({ collections: { habits: [createHabitFixture()] } });

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES } from "../../constants/limits";
 import { BACKUP_APP_NAME, BACKUP_COLLECTIONS } from "../../domain/backup/backupFile";
 import { repairCollections } from "../../domain/backup/repairCollections";
 import { FORMAT_VERSION } from "../../domain/dataModel";
-import { EARNING_RULES, parseCoinSource } from "../../domain/rewards/coins";
+import { isEarningTransaction } from "../../domain/rewards/coins";
 import { selectRecords } from "../../store/records";
 import { mapValues } from "../../utils/collections";
 import { assertWithinSizeLimit } from "../fileChecks";
@@ -14,7 +14,7 @@ function encodeBackup(backup) {
 // A restore rebuilds these transactions from the records that earned them.
 function omitEarnedCoins(backup) {
   const coinTransactions = backup.collections.coinTransactions.filter(
-    ({ id }) => !(parseCoinSource(id).collectionName in EARNING_RULES),
+    (transaction) => !isEarningTransaction(transaction),
   );
   return { ...backup, collections: { ...backup.collections, coinTransactions } };
 }

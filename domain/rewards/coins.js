@@ -35,6 +35,11 @@ export function parseCoinSource(source) {
   return { collectionName, recordId: source.slice(collectionName.length + 1) };
 }
 
+/** Returns whether the source of `transaction` is a record that earns coins. */
+export function isEarningTransaction({ source }) {
+  return parseCoinSource(source).collectionName in EARNING_RULES;
+}
+
 /**
  * Returns the one transaction that `record` earns, or null when it earns nothing.
  * Its id equals its source, so saving a record again replaces its transaction.
