@@ -1,11 +1,9 @@
+import { LOW_STOCK_DELAY_MS } from "../domain/medications/stock";
 import { selectRecords } from "../store/records";
-import { MS_PER_MINUTE } from "../utils/dates";
 import { toEpochMs } from "../utils/times";
 import { createDailyTrigger, createDateTrigger } from "./triggers";
 
 const REFILL_TIME = "09:00";
-// lowStockAt is already in the past when it is stored, and the system drops a past date.
-const LOW_STOCK_DELAY_MS = MS_PER_MINUTE;
 
 // Reminders name no medication, so medications with the same value share one.
 function listDistinctValues(state, field) {

@@ -101,7 +101,7 @@ export function saveDoseLog(store, log) {
   if (isDeduction) {
     changes.push(putRecord("medications", deductPill(medication, store.getTimestamp())));
   } else if (wasPillDeducted && !log.taken) {
-    changes.push(putRecord("medications", restorePill(medication)));
+    changes.push(putRecord("medications", restorePill(medication, store.getNowMs())));
   }
   return store.commit(changes);
 }
@@ -113,7 +113,7 @@ export function deleteDoseLog(store, logId) {
   const changes = [removeRecord("doseLogs", logId), removeRecord("drafts", `doseLogs:${logId}`)];
   if (log?.isPillDeducted) {
     const medication = selectRecord(state, "medications", log.medicationId);
-    changes.push(putRecord("medications", restorePill(medication)));
+    changes.push(putRecord("medications", restorePill(medication, store.getNowMs())));
   }
   return store.commit(changes);
 }

@@ -55,7 +55,8 @@ describe("pill count", () => {
   });
 
   test.each([
-    ["restores its pill and keeps lowStockAt", 8, { pillsLeft: 8, lowStockAt: DEFAULT_NOW }],
+    ["at once withdraws the refill reminder", 8, { pillsLeft: 8, lowStockAt: null }],
+    ["keeps the reminder while the stock is low", 7, { pillsLeft: 7, lowStockAt: DEFAULT_NOW }],
     ["restores nothing when no pill was deducted", 0, { pillsLeft: 0 }],
   ])("deleting a taken dose %s", async (_, pillsLeft, expectedFields) => {
     const store = await createStore({ pillsLeft });
@@ -64,6 +65,16 @@ describe("pill count", () => {
     await deleteDoseLog(store, "dose");
 
     expect(getMedication(store)).toMatchObject(expectedFields);
+  });
+
+  test("deleting a taken dose after the refill reminder keeps lowStockAt", async () => {
+    const store = await createStore({ pillsLeft: 8 });
+    await saveDoseLog(store, createDoseLogFixture());
+    jest.setSystemTime(new Date("2027-01-11T09:01:00.000Z"));
+
+    await deleteDoseLog(store, "dose");
+
+    expect(getMedication(store)).toMatchObject({ pillsLeft: 8, lowStockAt: DEFAULT_NOW });
   });
 
   test.each([
@@ -113,6 +124,14 @@ describe("slots", () => {
     const store = await createStore({ times: ["23:00"] }, { doseLogs: [log] });
 
     expect(summarizeSlots(store)).toEqual([["2027-01-11", "23:00", 0]]);
+  });
+
+  test("a log at 23:45 for a 00:00 dose answers the slot that follows it", async () => {
+    const log = createDoseLogFixture({ at: "2027-01-10T23:45:00.000Z", scheduledTime: "00:00" });
+
+    const store = await createStore({ times: ["00:00"] }, { doseLogs: [log] });
+
+    expect(summarizeSlots(store)).toEqual([["2027-01-11", "00:00", 1]]);
   });
 
   test("with dayStartTime 04:00, the 01:00 slot is the last of the day", async () => {

@@ -6,16 +6,22 @@ import { getCalendarDate, getClockOffset, toDayEpochMs } from "../track/dayTimes
 
 // A slot of the previous day stays open for this long after its time.
 const LATE_DOSE_PERIOD_MS = 6 * 60 * MS_PER_MINUTE;
+// A dose that is logged less than this before a slot of the next day answers that slot.
+const EARLY_DOSE_PERIOD_MS = 2 * 60 * MS_PER_MINUTE;
 // Two unscheduled doses that are closer than this may be one dose logged twice.
 const DUPLICATE_PERIOD_MS = 30 * MS_PER_MINUTE;
 
 /** Returns the scheduledDate of the slot that a dose for `scheduledTime`, logged `at`, answers. */
 export function inferScheduledDate({ at, scheduledTime: time }, dayOptions) {
   if (time === null) return null;
-  const date = getLocalDate(Date.parse(at), dayOptions);
+  const loggedMs = Date.parse(at);
+  const date = getLocalDate(loggedMs, dayOptions);
   const previousDose = { date: addDays(date, -1), time };
-  const isLate = Date.parse(at) - toDayEpochMs(previousDose, dayOptions) < LATE_DOSE_PERIOD_MS;
-  return getCalendarDate(isLate ? previousDose : { date, time }, dayOptions);
+  const nextDose = { date: addDays(date, 1), time };
+  const isLate = loggedMs - toDayEpochMs(previousDose, dayOptions) < LATE_DOSE_PERIOD_MS;
+  if (isLate) return getCalendarDate(previousDose, dayOptions);
+  const isEarly = toDayEpochMs(nextDose, dayOptions) - loggedMs < EARLY_DOSE_PERIOD_MS;
+  return getCalendarDate(isEarly ? nextDose : { date, time }, dayOptions);
 }
 
 export function listSlotLogs(doseLogs, slot, dayOptions) {

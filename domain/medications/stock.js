@@ -1,4 +1,9 @@
+import { MS_PER_MINUTE } from "../../utils/dates";
+
 const LOW_STOCK_PILL_COUNT = 7;
+
+/** The time from lowStockAt to the refill reminder. The system drops a reminder in the past. */
+export const LOW_STOCK_DELAY_MS = MS_PER_MINUTE;
 
 export function isLowStock({ pillsLeft }) {
   return pillsLeft !== null && pillsLeft <= LOW_STOCK_PILL_COUNT;
@@ -23,8 +28,15 @@ export function deductPill(medication, timestamp) {
     : { ...medication, pillsLeft };
 }
 
-/** Returns `medication` with one pill more. This is not a refill, so lowStockAt is kept. */
-export function restorePill(medication) {
-  if (medication.pillsLeft === null) return medication;
-  return { ...medication, pillsLeft: medication.pillsLeft + 1 };
+/**
+ * Returns `medication` with one pill more. This is not a refill, so it clears lowStockAt only when
+ * the stock is no longer low and the refill reminder is still pending at `nowMs`.
+ */
+export function restorePill(medication, nowMs) {
+  const { pillsLeft, lowStockAt } = medication;
+  if (pillsLeft === null) return medication;
+  const restored = { ...medication, pillsLeft: pillsLeft + 1 };
+  const isReminderPending =
+    lowStockAt !== null && nowMs < Date.parse(lowStockAt) + LOW_STOCK_DELAY_MS;
+  return isReminderPending && !isLowStock(restored) ? { ...restored, lowStockAt: null } : restored;
 }
