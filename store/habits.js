@@ -52,6 +52,8 @@ export function addHabit(store, values) {
 export function updateHabit(store, habitId, changes) {
   const today = store.refreshToday();
   const habit = selectRecord(store.getState(), "habits", habitId);
+  // Undo in a toast can outlive the habit.
+  if (!habit) return store.flush();
   const { tierByDate } = selectHabitHistory(store.getState(), habitId);
   return saveRecord(store, "habits", applyHabitChanges({ habit, changes, tierByDate, today }));
 }

@@ -194,3 +194,12 @@ describe("records", () => {
     expect(listRecords(store, "drafts")).toMatchObject([{ id: "habits:new" }]);
   });
 });
+
+test("updateHabit ignores a habit that has been deleted", async () => {
+  const store = await createStore();
+  await deleteRecord(store, "habits", "walk");
+
+  await updateHabit(store, "walk", { archived: false });
+
+  expect(listRecords(store, "habits")).toEqual([]);
+});
