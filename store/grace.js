@@ -1,9 +1,15 @@
-import { findActiveFreeze, getEarliestStartDate } from "../domain/grace/freezes";
+import { findActiveFreeze, getEarliestStartDate, isFrozen } from "../domain/grace/freezes";
 import { addDays } from "../utils/dates";
-import { deleteRecord, saveRecord, selectRecords } from "./records";
+import { deleteRecord, getRecordDate, saveRecord, selectRecords } from "./records";
 
 export function selectActiveFreeze(state) {
   return findActiveFreeze(selectRecords(state, "graceFreezes"));
+}
+
+/** Returns the `records` of the collection `name` that count towards an average. */
+export function omitFrozenRecords(state, name, records) {
+  const freezes = selectRecords(state, "graceFreezes");
+  return records.filter((record) => !isFrozen(freezes, getRecordDate(state, name, record)));
 }
 
 /** Starts a freeze on `startDate` (today by default), or later where that would overlap another. */

@@ -3,7 +3,7 @@ import { getDurationMinutes, getPeakSuds } from "../../domain/exposures/exposure
 import { computeConsistencyScore } from "../../domain/habits/consistencyScore";
 import { listMealGaps } from "../../domain/meals/mealGaps";
 import { SCREENERS } from "../../domain/screeners/scoring";
-import { computeSleepMetrics } from "../../domain/sleep/sleepMetrics";
+import { computeSleepMetricsInZone } from "../../domain/sleep/sleepMetrics";
 import { getScoreInput } from "../../store/habits";
 import { selectRecords } from "../../store/records";
 import { getLocalDate, getLocalTime } from "../../utils/times";
@@ -37,8 +37,7 @@ export function createLocalTimeColumns({ timeZone }, name) {
 }
 
 function createSleepColumns({ timeZone }) {
-  const getMetrics = (entry) =>
-    computeSleepMetrics({ ...entry, timeZone: entry.timeZone ?? timeZone });
+  const getMetrics = (entry) => computeSleepMetricsInZone(entry, timeZone);
   return {
     timeInBedMin: (entry) => getMetrics(entry).timeInBedMin,
     totalSleepMin: (entry) => getMetrics(entry).totalSleepMin,

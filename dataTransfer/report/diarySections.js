@@ -2,13 +2,13 @@ import { max } from "simple-statistics";
 import { isFrozen } from "../../domain/grace/freezes";
 import { getWakingDate, listMealGaps } from "../../domain/meals/mealGaps";
 import { BASELINE_DAY_COUNT, listPacingDays } from "../../domain/pacing/baseline";
-import { computeSleepMetrics } from "../../domain/sleep/sleepMetrics";
+import { computeSleepMetricsInZone } from "../../domain/sleep/sleepMetrics";
+import { omitFrozenRecords } from "../../store/grace";
 import { selectRecords } from "../../store/records";
 import { addDays } from "../../utils/dates";
 import {
   formatMean,
   listPeriodRecords,
-  omitFrozenRecords,
   renderEmptySection,
   renderMetrics,
   renderSection,
@@ -32,9 +32,9 @@ export function renderSleepSection(report) {
   const entries = listPeriodRecords(report, "sleepEntries");
   if (entries.length === 0) return renderEmptySection(report, title);
 
-  const nights = omitFrozenRecords(report, "sleepEntries", entries).map((entry) => ({
+  const nights = omitFrozenRecords(state, "sleepEntries", entries).map((entry) => ({
     ...entry,
-    ...computeSleepMetrics({ ...entry, timeZone: entry.timeZone ?? state.timeZone }),
+    ...computeSleepMetricsInZone(entry, state.timeZone),
   }));
   const createMetric = createMeanMetricFactory(report, { sectionName: "sleep", records: nights });
   return renderSection(
@@ -88,7 +88,7 @@ function listUnfrozenPacingDays(report, entries) {
 }
 
 export function renderPacingSection(report) {
-  const { t, formatNumber, formatDuration } = report;
+  const { state, t, formatNumber, formatDuration } = report;
   const title = t("report:sections.pacing");
   const entries = listPeriodRecords(report, "pacingEntries");
   if (entries.length === 0) return renderEmptySection(report, title);
@@ -99,7 +99,7 @@ export function renderPacingSection(report) {
   const createDayMetric = createMeanMetricFactory(report, { sectionName: "pacing", records: days });
   const createEntryMetric = createMeanMetricFactory(report, {
     sectionName: "pacing",
-    records: omitFrozenRecords(report, "pacingEntries", entries),
+    records: omitFrozenRecords(state, "pacingEntries", entries),
   });
   return renderSection(
     { title, detail: t("report:pdf.pacing.summary", { count: days.length }) },

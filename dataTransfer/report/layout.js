@@ -20,7 +20,7 @@ function estimateWidth(text) {
 }
 
 /** Returns at least the number of lines that `text` wraps to in a column of `columnWidth`. */
-export function estimateLineCount(text, columnWidth) {
+function estimateLineCount(text, columnWidth) {
   const lineWidth = columnWidth / FONT_SIZE;
   let lineCount = 1;
   let usedWidth = 0;

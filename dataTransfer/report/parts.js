@@ -1,18 +1,11 @@
 import { mean } from "simple-statistics";
-import { isFrozen } from "../../domain/grace/freezes";
-import { getRecordDate, listRecordsInRange, selectRecords } from "../../store/records";
+import { getRecordDate, listRecordsInRange } from "../../store/records";
 import { html } from "./html";
 
 // Every `report` is the text context plus `{ state, startDate, endDate, hasFreeText }`.
 
 export function listPeriodRecords({ state, startDate, endDate }, name) {
   return listRecordsInRange(state, name, { startDate, endDate });
-}
-
-/** Returns the `records` of the collection `name` that count towards an average. */
-export function omitFrozenRecords({ state }, name, records) {
-  const freezes = selectRecords(state, "graceFreezes");
-  return records.filter((record) => !isFrozen(freezes, getRecordDate(state, name, record)));
 }
 
 /** Returns `format(mean)`, or the missing-value mark when there are no `values`. */

@@ -1,4 +1,6 @@
 import { getDurationMinutes, getPeakSuds } from "../../domain/exposures/exposureMetrics";
+import { hasBothRatings } from "../../domain/urges/ratings";
+import { omitFrozenRecords } from "../../store/grace";
 import { selectRecord } from "../../store/records";
 import { groupBy } from "../../utils/collections";
 import { html } from "./html";
@@ -8,7 +10,6 @@ import {
   formatOptionalNumber,
   formatRecordDate,
   listPeriodRecords,
-  omitFrozenRecords,
   renderEmptySection,
   renderMetrics,
   renderOverflow,
@@ -59,12 +60,12 @@ function listExposureColumns(report) {
 }
 
 export function renderExposureSection(report) {
-  const { t, formatNumber } = report;
+  const { state, t, formatNumber } = report;
   const title = t("report:sections.exposures");
   const exposures = listPeriodRecords(report, "exposures").reverse();
   if (exposures.length === 0) return renderEmptySection(report, title);
 
-  const ratedExposures = omitFrozenRecords(report, "exposures", exposures).filter(
+  const ratedExposures = omitFrozenRecords(state, "exposures", exposures).filter(
     (exposure) => exposure.sudsAfter !== null,
   );
   const formatRating = (getValue) => formatMean(report, ratedExposures.map(getValue), formatNumber);
@@ -112,12 +113,12 @@ function renderThoughtExcerpts(report, records) {
 }
 
 export function renderThoughtSection(report) {
-  const { t, formatNumber, hasFreeText } = report;
+  const { state, t, formatNumber, hasFreeText } = report;
   const title = t("report:sections.thoughts");
   const records = listPeriodRecords(report, "thoughtRecords");
   if (records.length === 0) return renderEmptySection(report, title);
 
-  const unfrozenRecords = omitFrozenRecords(report, "thoughtRecords", records);
+  const unfrozenRecords = omitFrozenRecords(state, "thoughtRecords", records);
   const formatRating = (field) =>
     formatMean(
       report,
@@ -136,15 +137,13 @@ export function renderThoughtSection(report) {
 }
 
 export function renderUrgeSection(report) {
-  const { t, formatNumber } = report;
+  const { state, t, formatNumber } = report;
   const title = t("report:sections.urges");
   const sessions = listPeriodRecords(report, "urgeSessions");
   if (sessions.length === 0) return renderEmptySection(report, title);
 
   // Both means come from the same sessions, so their difference is a real change.
-  const ratedSessions = omitFrozenRecords(report, "urgeSessions", sessions).filter(
-    ({ urgeStart, urgeEnd }) => urgeStart !== null && urgeEnd !== null,
-  );
+  const ratedSessions = omitFrozenRecords(state, "urgeSessions", sessions).filter(hasBothRatings);
   const metrics = ["urgeStart", "urgeEnd"].map((field) => ({
     label: t(`report:pdf.urges.${field}`),
     value: formatMean(

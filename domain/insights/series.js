@@ -2,13 +2,9 @@ import { chunk, mean, sum } from "simple-statistics";
 import { getPeakSuds } from "../exposures/exposureMetrics";
 import { getFirstTrackedDate, isScheduled } from "../habits/schedule";
 import { PERCENT_BY_TIER } from "../habits/tiers";
-import { computeSleepMetrics } from "../sleep/sleepMetrics";
+import { computeSleepMetricsInZone } from "../sleep/sleepMetrics";
 
 const MINUTES_PER_HOUR = 60;
-
-function computeNightMetrics(entry, timeZone) {
-  return computeSleepMetrics({ ...entry, timeZone: entry.timeZone ?? timeZone });
-}
 
 /**
  * The daily series that come from records. A day's value is `aggregate` (the mean by default) of
@@ -21,12 +17,12 @@ export const RECORD_SERIES = {
     collectionNames: ["sleepEntries"],
     isNightly: true,
     getValue: (entry, timeZone) =>
-      computeNightMetrics(entry, timeZone).totalSleepMin / MINUTES_PER_HOUR,
+      computeSleepMetricsInZone(entry, timeZone).totalSleepMin / MINUTES_PER_HOUR,
   },
   sleepEfficiency: {
     collectionNames: ["sleepEntries"],
     isNightly: true,
-    getValue: (entry, timeZone) => computeNightMetrics(entry, timeZone).efficiencyPercent,
+    getValue: (entry, timeZone) => computeSleepMetricsInZone(entry, timeZone).efficiencyPercent,
   },
   sleepQuality: {
     collectionNames: ["sleepEntries"],

@@ -25,6 +25,11 @@ export function computeSleepMetrics(entry) {
   return { timeInBedMin, totalSleepMin, efficiencyPercent };
 }
 
+/** computeSleepMetrics with `defaultTimeZone` for an entry that stores no timeZone. */
+export function computeSleepMetricsInZone(entry, defaultTimeZone) {
+  return computeSleepMetrics({ ...entry, timeZone: entry.timeZone ?? defaultTimeZone });
+}
+
 /** Returns the elapsed minutes from finalWake to outOfBed. */
 export function countFinalAwakeMinutes(entry) {
   return countMinutesUntilOutOfBed(entry, entry.finalWake);

@@ -1,11 +1,11 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../context/FormattersContext";
 import { useStore } from "../../context/RuntimeContext";
-import { summarizeRatings } from "../../domain/urges/ratings";
 import { deriveExerciseResult, dismissExerciseResult } from "../../store/exerciseResults";
+import { deriveUrgeSummary, URGE_SUMMARY_FIELDS } from "../../store/urges";
+import { useNewestFirst } from "../tools/useNewestFirst";
 import { useDeleteConfirmation } from "../useDeleteConfirmation";
-import { useRecords } from "../useRecords";
+import { useDerivedState } from "../useDerivedState";
 import { useSetting } from "../useSetting";
 
 export function useUrgeHistory() {
@@ -14,11 +14,8 @@ export function useUrgeHistory() {
   const store = useStore();
   const confirmDelete = useDeleteConfirmation();
   const areScoresHidden = useSetting("areScoresHidden");
-  const sessions = useRecords("urgeSessions");
-  const history = useMemo(
-    () => ({ newestFirstSessions: [...sessions].reverse(), summary: summarizeRatings(sessions) }),
-    [sessions],
-  );
+  const newestFirstSessions = useNewestFirst("urgeSessions");
+  const summary = useDerivedState(URGE_SUMMARY_FIELDS, deriveUrgeSummary);
 
   function dismissResultOf(session) {
     const result = deriveExerciseResult(store.getState(), "urge");
@@ -36,5 +33,5 @@ export function useUrgeHistory() {
     });
   }
 
-  return { ...history, requestDelete };
+  return { newestFirstSessions, summary, requestDelete };
 }
