@@ -12,10 +12,6 @@ export function putExerciseResult(kind, result) {
   return putRecord("drafts", { id: getDraftId(kind), values: result });
 }
 
-export function removeExerciseResult(kind) {
-  return removeRecord("drafts", getDraftId(kind));
-}
-
 /** Returns the undismissed result of the exercise `kind`, or undefined. */
 export function deriveExerciseResult(state, kind) {
   const draft = selectRecord(state, "drafts", getDraftId(kind));
@@ -23,5 +19,5 @@ export function deriveExerciseResult(state, kind) {
 }
 
 export function dismissExerciseResult(store, kind) {
-  return store.commit([removeExerciseResult(kind)]);
+  return store.commit([removeRecord("drafts", getDraftId(kind))]);
 }

@@ -7,8 +7,8 @@ const CHECKMARKS_PATH_PATTERN = /^(\d+)[^/]*\/Checkmarks\.csv$/;
 const OWN_CSV_FILE_NAME = "habitLogs.csv";
 
 // Some Windows tools write backslashes into entry names.
-const normalisePath = (entryName) => entryName.replaceAll("\\", "/");
-const getFileName = (entryName) => normalisePath(entryName).split("/").at(-1);
+const normalizePath = (entryName) => entryName.replaceAll("\\", "/");
+const getFileName = (entryName) => normalizePath(entryName).split("/").at(-1);
 
 function unzipEntries(zipBytes, filter) {
   try {
@@ -49,7 +49,7 @@ export function readLoopArchive(zipBytes) {
 
   const habitsEntryName = findHabitsEntryName(entries.map((entry) => entry.name));
   const rootPath = habitsEntryName.slice(0, -HABITS_FILE_NAME.length);
-  const getRelativePath = (name) => normalisePath(name.slice(rootPath.length));
+  const getRelativePath = (name) => normalizePath(name.slice(rootPath.length));
   const isCheckmarksEntry = (name) =>
     name.startsWith(rootPath) && CHECKMARKS_PATH_PATTERN.test(getRelativePath(name));
   const bytesByName = unzipEntries(

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createIntegerField, idField, nameField, timestampField } from "../fields";
 
-export const MAX_REWARD_COST = 100_000;
+const MAX_REWARD_COST = 100_000;
 
 export const rewardSchema = z.object({
   id: idField,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createNullableField, timestampField } from "../fields";
 
-export const TIMER_KINDS = ["exposure", "urge", "breathing", "relaxation"];
+const TIMER_KINDS = ["exposure", "urge", "breathing", "relaxation"];
 
 /** At most one timer of each kind runs, so `id` is the kind. */
 export const timerSchema = z.object({

@@ -1,11 +1,9 @@
-import { useMemo } from "react";
 import { deriveSleepSummary, SLEEP_SUMMARY_FIELDS } from "../../store/sleep";
+import { useNewestFirst } from "../tools/useNewestFirst";
 import { useDerivedState } from "../useDerivedState";
-import { useRecords } from "../useRecords";
 
 /** Returns the summary figures and every entry, newest first. */
 export function useSleepDiary() {
-  const records = useRecords("sleepEntries");
-  const entries = useMemo(() => [...records].reverse(), [records]);
+  const entries = useNewestFirst("sleepEntries");
   return { entries, ...useDerivedState(SLEEP_SUMMARY_FIELDS, deriveSleepSummary) };
 }
