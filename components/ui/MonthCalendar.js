@@ -30,6 +30,7 @@ function Day({ date: { dateString: date, day } }) {
     <Touchable
       aria-label={[formatDate(date, "long"), mark?.label].filter(Boolean).join(", ")}
       aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={Boolean((minDate && date < minDate) || (maxDate && date > maxDate))}
       className={`w-full items-center justify-center rounded-control border ${isSelected ? "bg-action" : "bg-transparent"} ${isToday ? "border-controlBorder" : "border-transparent"}`}
       onPress={() => onChange(date)}
