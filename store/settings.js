@@ -25,5 +25,6 @@ export function selectLanguageTag(state) {
 export function selectFormatOptions(state) {
   const { deviceLocale, timeZone, today } = state;
   const { uses24HourClock } = deviceLocale;
-  return { languageTag: selectLanguageTag(state), uses24HourClock, timeZone, today };
+  const { dayStartTime } = state.settings;
+  return { languageTag: selectLanguageTag(state), uses24HourClock, timeZone, dayStartTime, today };
 }

@@ -51,10 +51,6 @@ export function listWeekdays(firstWeekday) {
   return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
 }
 
-export function getWeekStart(date, firstWeekday) {
-  return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
-}
-
 /** Returns the dates from `startDate` to `endDate`, both inclusive. */
 export function listDates(startDate, endDate) {
   const dates = [];

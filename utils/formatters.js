@@ -25,7 +25,14 @@ function getIntlFormatter(cacheKey, createFormatter) {
 }
 
 /** Returns the date, time and number formatters for one language and one set of device settings. */
-export function createFormatters({ t, languageTag, uses24HourClock, timeZone, today }) {
+export function createFormatters({
+  t,
+  languageTag,
+  uses24HourClock,
+  timeZone,
+  dayStartTime,
+  today,
+}) {
   /** `style` is a key of DATE_STYLES. */
   function formatDate(date, style = "medium") {
     return getIntlFormatter(
@@ -61,7 +68,9 @@ export function createFormatters({ t, languageTag, uses24HourClock, timeZone, to
   }
 
   function formatTimestamp(timestamp) {
-    const date = formatRelativeDate(getLocalDate(Date.parse(timestamp), { timeZone }));
+    const date = formatRelativeDate(
+      getLocalDate(Date.parse(timestamp), { timeZone, dayStartTime }),
+    );
     return t("common:dateAndTime", { date, time: formatTimestampTime(timestamp) });
   }
 

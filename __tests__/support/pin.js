@@ -5,7 +5,7 @@ import { createTestServices, loadStore } from "./createTestRuntime";
 import { launchApp, press } from "./renderApp";
 
 export const PIN = "2580";
-export const WRONG_PIN = "1111";
+const WRONG_PIN = "1111";
 export const CREDENTIAL_KEY = "cairnwell.pin.credential";
 
 /** Web Crypto hashes on another thread, which fake timers cannot wait for. */

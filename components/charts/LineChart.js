@@ -20,7 +20,7 @@ function selectDotPoints({ points, hasDots }) {
   );
 }
 
-export function LineSeries({ series, xScale, yScale }) {
+function LineSeries({ series, xScale, yScale }) {
   const { points, tone = "progress", hasArea = false, isDashed = false, opacity = 1 } = series;
   const { colors } = useTheme();
   const getX = (point) => xScale(point.x);

@@ -16,10 +16,14 @@ export function UrgeChangeChart({ ratedSessions, meanStart, meanEnd }) {
   const { t } = useTranslation("urges");
   const { colors } = useTheme();
   const { formatDate, formatNumber } = useFormatters();
+  const dayStartTime = useSelector((state) => state.settings.dayStartTime);
   const timeZone = useSelector((state) => state.timeZone);
   const lastIndex = ratedSessions.length - 1;
   const formatSessionDate = (index) =>
-    formatDate(getLocalDate(Date.parse(ratedSessions[index].at), { timeZone }), "short");
+    formatDate(
+      getLocalDate(Date.parse(ratedSessions[index].at), { timeZone, dayStartTime }),
+      "short",
+    );
 
   return (
     <Card title={t("chart.title")}>
