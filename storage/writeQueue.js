@@ -1,3 +1,12 @@
+import { memoizeByIdentity } from "../utils/memoize";
+
+// A tap changes one record of a month, so the JSON of the others is reused.
+const serializeRecord = memoizeByIdentity(JSON.stringify);
+
+function serializeValue(value) {
+  return Array.isArray(value) ? `[${value.map(serializeRecord).join()}]` : JSON.stringify(value);
+}
+
 /**
  * Serialises all access to `keyValueStorage`. A staged value stays pending until a flush stores it,
  * so a failed write is retried by the next flush.
@@ -21,7 +30,7 @@ export function createWriteQueue(keyValueStorage) {
 
   function writeBatch(batch, getValue) {
     return keyValueStorage.multiSet(
-      batch.map((write) => [write.key, JSON.stringify(getValue(write))]),
+      batch.map((write) => [write.key, serializeValue(getValue(write))]),
     );
   }
 

@@ -2,7 +2,11 @@
 export function memoizeByIdentity(compute) {
   const cache = new WeakMap();
   return (object) => {
-    if (!cache.has(object)) cache.set(object, compute(object));
-    return cache.get(object);
+    let result = cache.get(object);
+    if (result === undefined) {
+      result = compute(object);
+      cache.set(object, result);
+    }
+    return result;
   };
 }
