@@ -25,7 +25,8 @@ function listDayNumbers(state, name, records) {
 
 /** Returns how many records of the collections `names` are on each of the consecutive `dates`. */
 function countRecordsByDay(state, names, dates) {
-  const counts = dates.map(() => 0);
+  const dayCount = dates.length;
+  const counts = new Array(dayCount).fill(0);
   const startDayNumber = toDayNumber(dates[0]);
   const startMonth = getMonth(addDays(dates[0], -PARTITION_MARGIN_DAYS));
   const endMonth = getMonth(addDays(dates.at(-1), PARTITION_MARGIN_DAYS));
@@ -36,7 +37,7 @@ function countRecordsByDay(state, names, dates) {
       if (month < startMonth || month > endMonth) continue;
       for (const dayNumber of listDayNumbers(state, name, records)) {
         const index = dayNumber - firstDayNumber;
-        if (index >= 0 && index < counts.length) counts[index] += 1;
+        if (index >= 0 && index < dayCount) counts[index] += 1;
       }
     }
   }

@@ -8,9 +8,14 @@ import {
   RECORD_SERIES,
 } from "../domain/insights/series";
 import { groupBy } from "../utils/collections";
-import { addDays, listRecentDates } from "../utils/dates";
+import { addDays, listRecentDates, toDayNumber } from "../utils/dates";
 import { getScoreInput, selectActiveHabits, selectArchivedHabits } from "./habits";
-import { getRecordDate, listRecordsInRange, selectRecordCount, selectRecords } from "./records";
+import {
+  createRecordDayGetter,
+  listRecordsInRange,
+  selectRecordCount,
+  selectRecords,
+} from "./records";
 
 function listAvailableSeries(state) {
   const kinds = [...Object.keys(RECORD_SERIES), "allHabits"].filter(
@@ -35,11 +40,13 @@ function findSeries(seriesList, preferredIds) {
 function listRecordValues(state, { collectionNames, getValue, aggregate, isNightly }, dates) {
   const recordDates = isNightly ? dates.map((date) => addDays(date, -1)) : dates;
   const range = { startDate: recordDates[0], endDate: recordDates.at(-1) };
-  const recordsByDateMaps = collectionNames.map((name) =>
-    groupBy(listRecordsInRange(state, name, range), (record) => getRecordDate(state, name, record)),
+  const recordsByDayMaps = collectionNames.map((name) =>
+    groupBy(listRecordsInRange(state, name, range), createRecordDayGetter(state, name)),
   );
-  return recordDates.map((date) => {
-    const records = recordsByDateMaps.find((recordsByDate) => recordsByDate.has(date))?.get(date);
+  return recordDates.map(toDayNumber).map((dayNumber) => {
+    const records = recordsByDayMaps
+      .find((recordsByDay) => recordsByDay.has(dayNumber))
+      ?.get(dayNumber);
     const values = records?.map((record) => getValue(record, state.timeZone)) ?? [];
     return aggregateValues(values, aggregate);
   });

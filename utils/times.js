@@ -32,12 +32,14 @@ function getOffsetMs(epochMs, timeZone) {
   const { formatter, offsetByWeek } =
     cacheByTimeZone.get(timeZone) ?? createTimeZoneCache(timeZone);
   const week = Math.floor(epochMs / MS_PER_WEEK);
-  if (!offsetByWeek.has(week)) {
+  let weekOffsetMs = offsetByWeek.get(week);
+  if (weekOffsetMs === undefined) {
     const startOffsetMs = readOffsetMs(formatter, week * MS_PER_WEEK);
     const endOffsetMs = readOffsetMs(formatter, (week + 1) * MS_PER_WEEK);
-    offsetByWeek.set(week, startOffsetMs === endOffsetMs ? startOffsetMs : null);
+    weekOffsetMs = startOffsetMs === endOffsetMs ? startOffsetMs : null;
+    offsetByWeek.set(week, weekOffsetMs);
   }
-  return offsetByWeek.get(week) ?? readOffsetMs(formatter, epochMs);
+  return weekOffsetMs ?? readOffsetMs(formatter, epochMs);
 }
 
 /** Returns the minutes from 00:00 to `time`. */
