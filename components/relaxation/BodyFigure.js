@@ -48,7 +48,7 @@ function AreaHighlight({ area, opacity }) {
   );
 }
 
-/** A round view of the figure that moves to `muscleGroup` and marks it. Without one it shows all. */
+/** A round view of the figure that marks `muscleGroup`. It zooms in for the face and the neck. */
 export const BodyFigure = memo(function BodyFigure({ size, muscleGroup, isTense = false }) {
   const { colors } = useTheme();
   const area = BODY_AREAS[muscleGroup];
@@ -74,13 +74,13 @@ export const BodyFigure = memo(function BodyFigure({ size, muscleGroup, isTense 
         <Svg width={drawingSize} height={drawingSize} viewBox={VIEW_BOX}>
           <Path d={BODY_PATH} fill={getColor(area ? 0.26 : 0.38)} />
           {area && <AreaHighlight area={area} opacity={isTense ? 1 : 0.7} />}
-          <Path d={BODY_PATH} fill="none" stroke={getColor(0.55)} strokeWidth={0.9} />
+          <Path d={BODY_PATH} fill="none" stroke={getColor(0.55)} strokeWidth={1.4} />
           <Path
             d={FACE_PATH}
             fill="none"
             stroke={colors.textStrong}
             strokeOpacity={0.75}
-            strokeWidth={1.1}
+            strokeWidth={2.2}
             strokeLinecap="round"
           />
         </Svg>
