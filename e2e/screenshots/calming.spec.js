@@ -51,6 +51,24 @@ test("breathing", async ({ app }) => {
   await captureAfterFade(app, "breathing-end");
 });
 
+test.describe("with reduced motion", () => {
+  test.use({ contextOptions: { reducedMotion: "reduce" } });
+
+  test("breathing", async ({ app }) => {
+    await app.open("/breathing", SCENARIO);
+    await app.press(app.t("calming:start"));
+    await app.skipTime(113_000);
+    await app.capture("breathing-reduced-motion");
+  });
+
+  test("urge surfing", async ({ app }) => {
+    await app.open("/urges", SCENARIO);
+    await app.press(app.t("calming:start"));
+    await app.skipTime(135_000);
+    await app.capture("urges-reduced-motion");
+  });
+});
+
 test("grounding", async ({ app }) => {
   const { t } = app;
   const pressCircle = (noticedCount, itemCount) =>
@@ -85,7 +103,9 @@ test("muscle relaxation", async ({ app }) => {
   await app.skipTime(18_000);
   await captureAfterFade(app, "relaxation-release");
   await app.press(t("pause"));
-  await skipSteps(6);
+  await skipSteps(3);
+  await captureAfterFade(app, "relaxation-stomach");
+  await skipSteps(3);
   await captureAfterFade(app, "relaxation-paused");
   await skipSteps(1);
   await captureAfterFade(app, "relaxation-end");
