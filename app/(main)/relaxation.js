@@ -9,11 +9,12 @@ import { BodyFigureRing } from "../../components/relaxation/BodyFigureRing";
 import { RelaxationSessionView } from "../../components/relaxation/RelaxationSessionView";
 import { RowGroup } from "../../components/ui/RowGroup";
 import { useRelaxationScreen } from "../../hooks/relaxation/useRelaxationScreen";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 
 export default function RelaxationScreen() {
   const { t } = useTranslation("relaxation");
   const startSize = useIllustrationSize(0.25);
-  const endSize = useIllustrationSize(0.34);
+  const endSize = useIllustrationSize(useIsCompactLayout() ? 0.25 : 0.34);
   const exercise = useRelaxationScreen();
   const { timer, hasRecentResult, start, close } = exercise;
   if (timer) return <RelaxationSessionView {...exercise} />;

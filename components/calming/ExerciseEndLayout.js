@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useExerciseCue } from "../../hooks/calming/useExerciseCue";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Button } from "../ui/Button";
 import { ScreenLayout } from "../ui/ScreenLayout";
 import { BackgroundGlow } from "./BackgroundGlow";
@@ -17,7 +18,12 @@ export function ExerciseEndLayout({
   children,
 }) {
   const { t } = useTranslation(namespace);
+  // In a compact layout a second pinned button would cover the closing message.
+  const isRestartPinned = !useIsCompactLayout();
   useExerciseCue(t("end.title"), { isSpoken });
+  const restartButton = (
+    <Button variant="plain" label={t("calming:restart")} onPress={() => onRestart()} />
+  );
   return (
     <ScreenLayout
       isCentered
@@ -25,7 +31,7 @@ export function ExerciseEndLayout({
       header={<ExerciseHeader title={t("title")} onClose={onClose} />}
       footer={
         <>
-          <Button variant="plain" label={t("calming:restart")} onPress={() => onRestart()} />
+          {isRestartPinned && restartButton}
           <Button label={t("common:done")} onPress={onClose} />
         </>
       }
@@ -35,6 +41,7 @@ export function ExerciseEndLayout({
         <GuidanceText title={t("end.title")} message={t("end.message")} />
       </View>
       {children}
+      {!isRestartPinned && restartButton}
     </ScreenLayout>
   );
 }

@@ -3,6 +3,7 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { Typography } from "../ui/Typography";
@@ -32,6 +33,7 @@ function RailSegment({ item, isFirst, isLast }) {
 
 export function LadderRung({ item, exposureCount, isNext, isFirst, isLast, onToggleDone }) {
   const { t } = useTranslation("exposures");
+  const maxLineCount = useIsCompactLayout() ? 8 : 4;
   const countText =
     exposureCount === 0
       ? t("ladder.noExposures")
@@ -55,7 +57,7 @@ export function LadderRung({ item, exposureCount, isNext, isFirst, isLast, onTog
               {t("ladder.next")}
             </Typography>
           )}
-          <Typography variant="control" numberOfLines={4}>
+          <Typography variant="control" numberOfLines={maxLineCount}>
             {item.text}
           </Typography>
           <Typography variant="detail">{countText}</Typography>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SENSES } from "../../domain/grounding/senses";
 import { useExerciseCue } from "../../hooks/calming/useExerciseCue";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { BackgroundGlow } from "../calming/BackgroundGlow";
 import { ExerciseHeader } from "../calming/ExerciseHeader";
 import { GuidanceText } from "../calming/GuidanceText";
@@ -14,7 +15,7 @@ import { SenseButton } from "./SenseButton";
 
 export function GroundingSenseView({ sense, senseIndex, noticedCount, countItem, skip, close }) {
   const { t } = useTranslation("grounding");
-  const size = useIllustrationSize(0.35);
+  const size = useIllustrationSize(useIsCompactLayout() ? 0.27 : 0.35);
   const title = t(`senses.${sense.id}.title`);
   const message = t(`senses.${sense.id}.message`);
   useExerciseCue(`${title}. ${message}`, { isSpoken: true });

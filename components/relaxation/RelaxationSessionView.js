@@ -38,7 +38,7 @@ function getPhaseTexts(t, { name, stepIndex }) {
 export function RelaxationSessionView({ timer, isPaused, togglePause, seekToStep, close }) {
   const { t } = useTranslation("relaxation");
   const isCompact = useIsCompactLayout();
-  const size = useIllustrationSize(isCompact ? 0.28 : 0.38);
+  const size = useIllustrationSize(isCompact ? 0.25 : 0.38);
   const elapsedMs = getElapsedMs(timer, useTimerClock(timer, CLOCK_INTERVAL_MS));
   const phase = getRelaxationPhase(elapsedMs);
   const { stepIndex } = phase;

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DISTORTIONS } from "../../domain/thoughts/schemas";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { QuotedText } from "../tools/QuotedText";
 import { RadioCards } from "../tools/RadioCards";
 import { TextAnswerField } from "../tools/TextAnswerField";
@@ -15,6 +16,7 @@ const EMOTIONS = ["anxious", "sad", "angry", "ashamed", "guilty", "lonely"];
 
 function EmotionNameField({ value, onChange, ...fieldProps }) {
   const { t } = useTranslation("thoughts");
+  const chipClass = useIsCompactLayout() ? "min-w-[40%] grow" : "min-w-[31%] grow";
   const names = EMOTIONS.map((emotion) => t(`emotions.${emotion}`));
   return (
     <>
@@ -25,7 +27,7 @@ function EmotionNameField({ value, onChange, ...fieldProps }) {
             role="radio"
             label={name}
             isSelected={name === value}
-            className="min-w-[30%] grow"
+            className={chipClass}
             onPress={() => onChange(name)}
           />
         ))}

@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { EARNING_RULES } from "../../domain/rewards/coins";
 import { getRatingChange } from "../../domain/urges/ratings";
 import { useExerciseCue } from "../../hooks/calming/useExerciseCue";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useSetting } from "../../hooks/useSetting";
 import { ExerciseHeader } from "../calming/ExerciseHeader";
 import { GuidanceText } from "../calming/GuidanceText";
@@ -18,6 +19,7 @@ const SCENE_HEIGHT_SHARE = 0.4;
 export function UrgeEndView({ session, onRate, onRestart, onClose }) {
   const { t } = useTranslation("urges");
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const areScoresHidden = useSetting("areScoresHidden");
   const ratingChange = getRatingChange(session);
   const coinCount = EARNING_RULES.urgeSessions.getAmount(session);
@@ -25,7 +27,7 @@ export function UrgeEndView({ session, onRate, onRestart, onClose }) {
 
   return (
     <ScreenLayout
-      background={<WaveScene height={height * SCENE_HEIGHT_SHARE} />}
+      background={<WaveScene height={height * SCENE_HEIGHT_SHARE} hasMoon={!isCompact} />}
       header={<ExerciseHeader title={t("title")} onClose={onClose} />}
       footer={<Button label={t("common:done")} onPress={onClose} />}
     >

@@ -16,7 +16,7 @@ import { WaveScene } from "./WaveScene";
 
 const SCENE_HEIGHT_SHARE = 0.56;
 // In a short or compact window the waves stay low, clear of the guidance.
-const LOW_SCENE_HEIGHT_SHARE = 0.4;
+const LOW_SCENE_HEIGHT = 220;
 const SHORT_WINDOW_HEIGHT = 720;
 
 function Countdown({ timer }) {
@@ -41,14 +41,14 @@ export function UrgeSessionView({ timer, onFinish, onLeave }) {
   const { height } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
   const isSceneLow = isCompact || height < SHORT_WINDOW_HEIGHT;
-  const sceneHeight = height * (isSceneLow ? LOW_SCENE_HEIGHT_SHARE : SCENE_HEIGHT_SHARE);
+  const sceneHeight = isSceneLow ? LOW_SCENE_HEIGHT : height * SCENE_HEIGHT_SHARE;
   const animatedElapsedMs = useAnimatedElapsedMs(timer);
   const { urgeStart } = timer.details;
 
   return (
     <ScreenLayout
       background={
-        <WaveScene height={sceneHeight} hasMoon={!isCompact} elapsedMs={animatedElapsedMs} />
+        <WaveScene height={sceneHeight} hasMoon={!isSceneLow} elapsedMs={animatedElapsedMs} />
       }
       header={<ExerciseHeader title={t("title")} onClose={onLeave} />}
       footer={

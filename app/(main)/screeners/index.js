@@ -3,38 +3,29 @@ import { useTranslation } from "react-i18next";
 import { LessonLink } from "../../../components/lessons/LessonLink";
 import { NextDateRow } from "../../../components/screeners/NextDateRow";
 import { ScreenerHistoryChart } from "../../../components/screeners/ScreenerHistoryChart";
+import { ScreenerResultRow } from "../../../components/screeners/ScreenerResultRow";
 import { SelfHarmSupport } from "../../../components/screeners/SelfHarmSupport";
 import { ToolIntro } from "../../../components/tools/ToolIntroScreen";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
-import { ListRow } from "../../../components/ui/ListRow";
 import { RowGroupItem } from "../../../components/ui/RowGroup";
 import { ListScreenLayout } from "../../../components/ui/ScreenLayout";
 import { Section } from "../../../components/ui/Section";
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { StackHeader } from "../../../components/ui/StackHeader";
 import { Typography } from "../../../components/ui/Typography";
-import { useFormatters } from "../../../context/FormattersContext";
 import { SCREENER_TYPES } from "../../../domain/screeners/schemas";
 import { useScreenerList } from "../../../hooks/screeners/useScreenerList";
-import { useSetting } from "../../../hooks/useSetting";
 
 export default function ScreenerListScreen() {
   const { t } = useTranslation("screeners");
-  const { formatTimestamp } = useFormatters();
-  const areScoresHidden = useSetting("areScoresHidden");
   const { type, setType, history, newestFirstResults, hasDraft, hasSelfHarmDraft } =
     useScreenerList();
   const hasResults = newestFirstResults.length > 0;
 
   const renderResult = ({ item: result, index }) => (
     <RowGroupItem isFirst={index === 0} isLast={index === newestFirstResults.length - 1}>
-      <ListRow
-        title={t(`bands.${result.band}`)}
-        subtitle={formatTimestamp(result.at)}
-        value={areScoresHidden ? undefined : String(result.total)}
-        onPress={() => router.navigate(`/screeners/${result.id}`)}
-      />
+      <ScreenerResultRow result={result} />
     </RowGroupItem>
   );
 

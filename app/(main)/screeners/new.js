@@ -28,7 +28,7 @@ export default function NewScreenerScreen() {
       }
     >
       <NoDataView
-        tone="warning"
+        tone="therapy"
         title={t("retake.title")}
         message={t("retake.message", {
           lastDate: formatDate(warning.lastDate, "long"),
