@@ -84,7 +84,8 @@ test("settings", async ({ app }) => {
   await enterPin(app, DEMO_PIN);
   await app.capture("settings-pin");
   await enterPin(app, DEMO_PIN);
-  await app.press(t("back"));
+  // A partial match of "Back" also selects the backup rows.
+  await app.page.getByRole("button", { name: t("back"), exact: true }).click();
   await app.page.getByRole("img", { name: "Example ad" }).scrollIntoViewIfNeeded();
   await app.capture("today-ad");
   await app.page.reload();
@@ -108,5 +109,6 @@ test("a sheet behind the lock", async ({ app }) => {
   await enterPin(app, DEMO_PIN);
   await expect(option).toBeVisible();
   await app.open("/", "week,failing-reads");
+  await app.press(t("getHelpNow"));
   await app.capture("storage-error-help");
 });
