@@ -51,6 +51,7 @@ function AnchorPreview({ form }) {
     control: form.control,
     name: ANCHOR_FIELD_NAMES,
   });
+  if (!anchor && !microHabit && !location) return null;
   return (
     <View className="rounded-control bg-inset p-3">
       <AnchorSentence habit={{ anchor, microHabit, location }} />

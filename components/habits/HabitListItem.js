@@ -6,6 +6,7 @@ import { computeConsistencyScore, isScoreBuilding } from "../../domain/habits/co
 import { listDayLevels } from "../../domain/habits/history";
 import { useLogHabit } from "../../hooks/habits/useLogHabit";
 import { useScoreInput } from "../../hooks/habits/useScoreInput";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useSetting } from "../../hooks/useSetting";
 import { Card } from "../ui/Card";
 import { Touchable } from "../ui/Touchable";
@@ -23,30 +24,37 @@ export const HabitListItem = memo(function HabitListItem({ habit, date, isDue })
   const input = useScoreInput(habit);
   const logTier = useLogHabit(habit, date === input.today ? null : date);
   const areScoresHidden = useSetting("areScoresHidden");
+  const isCompact = useIsCompactLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const tier = input.tierByDate.get(date);
   const score = computeConsistencyScore(input);
   const hasTierButtons = isDue || isExpanded || tier !== undefined;
+  const nameText = (
+    <Typography variant="heading" tone={isDue ? "textStrong" : "textBody"}>
+      {habit.name}
+    </Typography>
+  );
 
   return (
     <Card className={`mb-3 ${hasTierButtons ? "" : "pb-0"}`}>
       <Touchable
-        className="flex-row items-center gap-3"
+        className="justify-center gap-1"
         onPress={() => router.navigate(`/habits/${habit.id}`)}
       >
-        <HabitIconTile habit={habit} />
-        <View className="flex-1 gap-1">
-          <Typography variant="heading" tone={isDue ? "textStrong" : "textBody"}>
-            {habit.name}
-          </Typography>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <DayDots dayLevels={listDayLevels(input, DOT_COUNT)} />
-            {!areScoresHidden && isScoreBuilding(input) && (
-              <Typography variant="tab">{t("score.building")}</Typography>
-            )}
+        {isCompact && nameText}
+        <View className="flex-row items-center gap-3">
+          <HabitIconTile habit={habit} />
+          <View className="flex-1 gap-1">
+            {!isCompact && nameText}
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <DayDots dayLevels={listDayLevels(input, DOT_COUNT)} />
+              {!areScoresHidden && isScoreBuilding(input) && (
+                <Typography variant="tab">{t("score.building")}</Typography>
+              )}
+            </View>
           </View>
+          {!areScoresHidden && <ScoreRing score={score} />}
         </View>
-        {!areScoresHidden && <ScoreRing score={score} />}
       </Touchable>
       {hasTierButtons ? (
         <TierButtons habit={habit} value={tier} onChange={logTier} />

@@ -21,7 +21,7 @@ export function WeekdayPicker({ value, error, onChange }) {
             label={formatWeekday(weekday, isCompact ? "weekdayShort" : "weekdayNarrow")}
             aria-label={formatWeekday(weekday)}
             isSelected={value.includes(weekday)}
-            className={isCompact ? "min-w-16" : "flex-1"}
+            className={isCompact ? "min-w-16 grow" : "flex-1"}
             onPress={() => onChange(toggleItem(value, weekday).sort())}
           />
         ))}

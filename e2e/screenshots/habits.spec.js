@@ -38,6 +38,7 @@ test("today", async ({ app }) => {
   await app.press(t("grace:title"));
   await app.capture("grace");
   await app.press(t("grace:start.illness"));
+  await app.capture("grace-active");
   await app.press(t("back"));
   await app.page.getByRole("button", { name: t("grace:end") }).scrollIntoViewIfNeeded();
   await app.capture("today-grace");
@@ -86,4 +87,9 @@ test("new habit", async ({ app }) => {
   await app.press(t("done"));
   await app.press(t("habits:templates.open"));
   await app.capture("habit-templates");
+  await app.press(t("habitTemplates:walk.name"));
+  await app.press(t("habits:editor.save"));
+  await app.capture("today-template-habit");
+  await app.press(t("habits:manage.title"));
+  await app.capture("habits-manage-one-habit");
 });

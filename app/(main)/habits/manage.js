@@ -13,8 +13,10 @@ import { StackHeader } from "../../../components/ui/StackHeader";
 import { Touchable } from "../../../components/ui/Touchable";
 import { Typography } from "../../../components/ui/Typography";
 import { useHabitManager } from "../../../hooks/habits/useHabitManager";
+import { useIsCompactLayout } from "../../../hooks/useIsCompactLayout";
 
 function HabitRow({ habit, children }) {
+  const isCompact = useIsCompactLayout();
   return (
     <View className="flex-row items-center py-2 pl-4 pr-2">
       <Touchable
@@ -22,7 +24,7 @@ function HabitRow({ habit, children }) {
         className="flex-1 flex-row items-center gap-3"
         onPress={() => router.navigate(`/habits/${habit.id}`)}
       >
-        <HabitIconTile habit={habit} size={36} />
+        {!isCompact && <HabitIconTile habit={habit} size={36} />}
         <Typography variant="control" className="flex-1">
           {habit.name}
         </Typography>
