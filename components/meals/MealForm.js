@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { mealEntrySchema } from "../../domain/meals/schemas";
 import { useMealForm } from "../../hooks/meals/useMealForm";
 import { DateTimeRows } from "../track/DateTimeRows";
@@ -28,18 +29,20 @@ export function MealForm({ entry }) {
       />
       <DateTimeRows form={form} />
       <Card>
-        {SATIETY_FIELD_NAMES.map((name) => (
-          <FormField
-            key={name}
-            as={RatingSlider}
-            form={form}
-            name={name}
-            label={t(`fields.${name}`)}
-            maximum={10}
-            minimumLabel={t("form.hungry")}
-            maximumLabel={t("form.full")}
-          />
-        ))}
+        <View className="gap-6">
+          {SATIETY_FIELD_NAMES.map((name) => (
+            <FormField
+              key={name}
+              as={RatingSlider}
+              form={form}
+              name={name}
+              label={t(`fields.${name}`)}
+              maximum={10}
+              minimumLabel={t("form.hungry")}
+              maximumLabel={t("form.full")}
+            />
+          ))}
+        </View>
       </Card>
       <Card>
         <FormField

@@ -10,6 +10,7 @@ import { useFormatters } from "../../context/FormattersContext";
 import { isLowStock } from "../../domain/medications/stock";
 import { useLastTakenText } from "../../hooks/medications/useLastTakenText";
 import { useMedicationTexts } from "../../hooks/medications/useMedicationTexts";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
@@ -22,12 +23,13 @@ export function MedicationSummary({ medication }) {
   const { id, name, refillDate, isStopped } = medication;
   const { scheduleText, stockText } = useMedicationTexts(medication);
   const lastTakenText = useLastTakenText(id);
+  const isCompact = useIsCompactLayout();
   const [isRefillOpen, setIsRefillOpen] = useState(false);
   return (
     <>
-      <View className="flex-row items-center gap-3 pb-1">
+      <View className={`gap-3 pb-1 ${isCompact ? "" : "flex-row items-center"}`}>
         <IconTile icon={Pill} tone={isStopped ? "textSubtle" : "progress"} size={56} />
-        <View className="flex-1">
+        <View className="shrink">
           <Typography variant="prompt" role="heading">
             {name}
           </Typography>

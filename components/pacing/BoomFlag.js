@@ -4,13 +4,14 @@ import { useFormatters } from "../../context/FormattersContext";
 import { FlagLabel } from "../track/FlagLabel";
 
 /** The boom warning of a listPacingDays `day`. It renders nothing on other days. */
-export function BoomFlag({ day }) {
+export function BoomFlag({ day, className }) {
   const { t } = useTranslation("pacing");
   const { formatDuration } = useFormatters();
   if (!day.isBoom) return null;
   return (
     <FlagLabel
       icon={TrendingUp}
+      className={className}
       message={t("boom", {
         total: formatDuration(day.minutes),
         baseline: formatDuration(day.baselineMinutes),

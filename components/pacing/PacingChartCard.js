@@ -34,6 +34,7 @@ export function PacingChartCard({ days }) {
   );
   const axisEnd = Math.ceil(highestMinutes / AXIS_STEP_MINUTES) * AXIS_STEP_MINUTES;
   const boomCount = days.filter((day) => day.isBoom).length;
+  const hasBaseline = days.some((day) => day.baselineMinutes !== null);
   const dayAxis = {
     xDomain: [-0.6, days.length],
     xTicks: createTicks(LABELLED_DAY_INDEXES, (index) => formatDate(days[index].date, "short")),
@@ -71,10 +72,10 @@ export function PacingChartCard({ days }) {
       <ChartLegend
         items={[
           { label: t("fields.minutes"), tone: "therapy" },
-          { label: t("chart.boomDay"), tone: "warning" },
-          { label: t("baseline"), tone: "textStrong" },
-          { label: t("threshold"), tone: "warning", isOutlined: true },
-        ]}
+          boomCount > 0 && { label: t("chart.boomDay"), tone: "warning" },
+          hasBaseline && { label: t("baseline"), tone: "textStrong" },
+          hasBaseline && { label: t("threshold"), tone: "warning", isOutlined: true },
+        ].filter(Boolean)}
       />
       <LineChart
         {...dayAxis}

@@ -17,9 +17,8 @@ export function PacingDay({ date, entries }) {
         {entries.map(({ id, activity, minutes, effort, fatigueAfter, pain }) => (
           <ListRow
             key={id}
-            title={activity}
+            title={[activity, formatDuration(minutes)].join(" · ")}
             subtitle={t("entryRatings", { effort, fatigue: fatigueAfter, pain })}
-            value={formatDuration(minutes)}
             onPress={() => router.navigate(`/pacing/${id}`)}
           />
         ))}

@@ -37,6 +37,7 @@ export function PacingForm({ entry }) {
             <Chip
               key={recentEntry.id}
               role="radio"
+              className="grow"
               label={recentEntry.activity}
               isSelected={recentEntry.activity === activity}
               onPress={() => applyRecentEntry(recentEntry)}
@@ -44,40 +45,44 @@ export function PacingForm({ entry }) {
           ))}
         </View>
       )}
-      <RowGroup>
-        <FormField
-          as={DateRow}
-          form={form}
-          name="date"
-          icon={Calendar}
-          label={t("track:form.day")}
-          maxDate={today}
-        />
-        <FormField
-          as={NumberInputRow}
-          form={form}
-          name="minutes"
-          step={5}
-          label={t("fields.minutes")}
-          requiredMessage={t("track:form.positiveNumberRequired")}
-        />
-      </RowGroup>
-      <View aria-live="polite">
-        <BoomFlag day={day} />
+      <View>
+        <RowGroup>
+          <FormField
+            as={DateRow}
+            form={form}
+            name="date"
+            icon={Calendar}
+            label={t("track:form.day")}
+            maxDate={today}
+          />
+          <FormField
+            as={NumberInputRow}
+            form={form}
+            name="minutes"
+            step={5}
+            label={t("fields.minutes")}
+            requiredMessage={t("track:form.positiveNumberRequired")}
+          />
+        </RowGroup>
+        <View aria-live="polite">
+          <BoomFlag day={day} className="mt-3" />
+        </View>
       </View>
       <Card>
-        {RATING_FIELD_NAMES.map((name) => (
-          <FormField
-            key={name}
-            as={RatingSlider}
-            form={form}
-            name={name}
-            label={t(`fields.${name}`)}
-            maximum={10}
-            minimumLabel={t(`scales.${name}.minimum`)}
-            maximumLabel={t(`scales.${name}.maximum`)}
-          />
-        ))}
+        <View className="gap-6">
+          {RATING_FIELD_NAMES.map((name) => (
+            <FormField
+              key={name}
+              as={RatingSlider}
+              form={form}
+              name={name}
+              label={t(`fields.${name}`)}
+              maximum={10}
+              minimumLabel={t(`scales.${name}.minimum`)}
+              maximumLabel={t(`scales.${name}.maximum`)}
+            />
+          ))}
+        </View>
       </Card>
     </DiaryFormLayout>
   );

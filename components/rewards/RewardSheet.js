@@ -43,6 +43,7 @@ export function RewardSheet({ reward, onClose }) {
             {REWARD_SUGGESTIONS.map((suggestion) => (
               <Chip
                 key={suggestion.id}
+                className="grow"
                 label={t(`suggestions.${suggestion.id}`)}
                 onPress={() => applySuggestion(suggestion)}
               />

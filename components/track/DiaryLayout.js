@@ -2,8 +2,10 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { LessonLink } from "../lessons/LessonLink";
 import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 import { NoDataView } from "../ui/NoDataView";
 import { ListScreenLayout } from "../ui/ScreenLayout";
 import { TabHeader } from "../ui/TabHeader";
@@ -14,6 +16,7 @@ import { TabHeader } from "../ui/TabHeader";
  */
 export function DiaryLayout({ diary, diaryPicker, lessonId, isEmpty, children, ...listProps }) {
   const { t } = useTranslation(diary);
+  const isCompact = useIsCompactLayout();
   const openNewForm = () => router.navigate(`/${diary}/new`);
   return (
     <ListScreenLayout
@@ -28,7 +31,11 @@ export function DiaryLayout({ diary, diaryPicker, lessonId, isEmpty, children, .
       {...listProps}
     >
       <TabHeader title={t("common:tabs.track")}>
-        <Button isPill variant="outline" icon={Plus} label={t("add")} onPress={openNewForm} />
+        {isCompact ? (
+          <IconButton icon={Plus} label={t("add")} onPress={openNewForm} />
+        ) : (
+          <Button isPill variant="outline" icon={Plus} label={t("add")} onPress={openNewForm} />
+        )}
       </TabHeader>
       {diaryPicker}
       {isEmpty ? (

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, useWindowDimensions, View } from "react-native";
 import { useTheme } from "../../context/ThemeContext";
 import { RADIUS, TEXT_STYLES } from "../../design/theme";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { FieldError } from "../ui/FieldError";
 import { IconButton } from "../ui/IconButton";
 import { IsInsideSheetContext } from "../ui/Sheet";
@@ -32,10 +33,12 @@ export function NumberInputRow({ ref, label, hint, value, step = 1, error, onCha
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
   const stepCount = (value ?? 0) / step;
   const dynamicStyle = {
     width: INPUT_WIDTH * fontScale,
+    flexGrow: isCompact ? 1 : 0,
     color: colors.textStrong,
     borderColor: error ? colors.danger : colors.controlBorder,
   };
@@ -50,7 +53,7 @@ export function NumberInputRow({ ref, label, hint, value, step = 1, error, onCha
         <Typography variant="control" className="shrink grow basis-32">
           {label}
         </Typography>
-        <View className="max-w-full flex-row items-center gap-1.5">
+        <View className={`flex-row items-center gap-1.5 ${isCompact ? "w-full" : "max-w-full"}`}>
           <IconButton
             variant="inset"
             icon={Minus}

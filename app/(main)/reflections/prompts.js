@@ -33,11 +33,13 @@ export default function CustomPromptsScreen() {
         <Card key={prompt.id} title={prompt.text}>
           <View className="flex-row flex-wrap gap-2">
             <Chip
+              className="grow"
               label={t("custom.answer")}
               aria-label={[t("custom.answer"), prompt.text].join(", ")}
               onPress={() => setAnsweredPrompt(prompt)}
             />
             <Chip
+              className="grow"
               label={t("common:edit")}
               aria-label={[t("common:edit"), prompt.text].join(", ")}
               onPress={() => setEditorProps({ prompt })}
