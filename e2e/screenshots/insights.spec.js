@@ -1,3 +1,5 @@
+const { DEMO_DATASET } = require("../../__tests__/support/routes");
+const { restoreDemoBackup } = require("../support/demoBackup");
 const { expect, test } = require("../support/test");
 
 async function scrollToHeading(app, name) {
@@ -56,4 +58,13 @@ test("insights and rewards with scores hidden", async ({ app }) => {
   await app.capture("insights-scores-hidden");
   await app.open("/rewards", "demo");
   await app.capture("rewards-hidden");
+});
+
+test("insights with a constant series", async ({ app }) => {
+  await restoreDemoBackup(app, {
+    checkIns: DEMO_DATASET.collections.checkIns.map((checkIn) => ({ ...checkIn, mood: 3 })),
+    mealEntries: [],
+  });
+  await app.press(app.t("tabs.insights"), "tab");
+  await app.capture("insights-constant");
 });

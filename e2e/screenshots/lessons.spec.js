@@ -80,3 +80,8 @@ test("next step", async ({ app }) => {
   await app.open("/", "empty,shifted-clock");
   await captureText(app, t("suggestions:title"), "next-step-sleep-diary");
 });
+
+test("lesson list with five years of data", async ({ app }) => {
+  await app.open("/learn", "five-years");
+  await app.capture("learn-five-years");
+});

@@ -1,3 +1,4 @@
+const { restoreDemoBackup } = require("../support/demoBackup");
 const { test } = require("../support/test");
 
 test("rewards with months of data", async ({ app }) => {
@@ -31,4 +32,17 @@ test("rewards with five years of data", async ({ app }) => {
   await app.press(app.t("rewards:history.open"));
   await app.press(app.t("rewards:history.filters.spent"), "radio");
   await app.capture("rewards-history-spent");
+});
+
+test("rewards with a negative balance", async ({ app }) => {
+  const redemption = {
+    id: "redemption-1",
+    at: "2027-01-10T20:00:00.000Z",
+    amount: -500,
+    source: "rewards:reward-2",
+    rewardName: "A new novel",
+  };
+  await restoreDemoBackup(app, { coinTransactions: [redemption] });
+  await app.open("/rewards");
+  await app.capture("rewards-negative");
 });

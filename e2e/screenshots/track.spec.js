@@ -2,9 +2,9 @@ const { test } = require("../support/test");
 
 const selectDiary = (app, diary) => app.press(app.t(`track:diaries.${diary}`), "radio");
 
-test("track: first use", async ({ app }) => {
+test("first use of the sleep diary", async ({ app }) => {
   const { t } = app;
-  await app.open("/track", "empty,notifications-denied");
+  await app.open("/track", "empty");
   await app.capture("sleep-empty");
   await app.press(t("sleep:empty.action"));
   await app.enterText(t("sleep:fields.latencyMin"), "600");
@@ -17,8 +17,11 @@ test("track: first use", async ({ app }) => {
   await app.capture("sleep-awake-offer");
   await app.press(t("sleep:awakeOffer.keep"));
   await app.capture("sleep-first-night");
+});
 
-  await selectDiary(app, "meals");
+test("first use of the food journal and the pacing log", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track?diary=meals", "empty");
   await app.capture("meals-empty");
   await app.press(t("meals:empty.action"));
   await app.capture("meals-form");
@@ -42,8 +45,11 @@ test("track: first use", async ({ app }) => {
   }
   await app.press(t("save"));
   await app.capture("pacing-first-entry");
+});
 
-  await selectDiary(app, "medications");
+test("first medication", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track?diary=medications", "empty,notifications-denied");
   await app.capture("medications-empty");
   await app.press(t("medications:empty.action"));
   await app.press(t("medications:form.addTime"));
@@ -58,7 +64,7 @@ test("track: first use", async ({ app }) => {
   await app.capture("medications-refill");
 });
 
-test("track: with records", async ({ app }) => {
+test("sleep diary with records", async ({ app }) => {
   const { t } = app;
   await app.open("/track?diary=sleep", "demo,notifications-granted");
   await app.capture("sleep-window-notice");
@@ -72,9 +78,11 @@ test("track: with records", async ({ app }) => {
   await app.press(t("save"));
   await app.press(t("sleep:add"));
   await app.capture("sleep-form-duplicate");
-  await app.press(t("close"));
+});
 
-  await selectDiary(app, "meals");
+test("food journal and pacing log with records", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track?diary=meals", "demo");
   await app.capture("meals");
 
   await selectDiary(app, "pacing");
@@ -83,8 +91,11 @@ test("track: with records", async ({ app }) => {
   await app.capture("pacing-form-boom");
   await app.press(t("save"));
   await app.capture("pacing");
+});
 
-  await selectDiary(app, "medications");
+test("medications with records", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track?diary=medications", "demo,notifications-granted");
   await app.capture("medications");
   await app.press(`${t("medications:dose.taken")}, Sertraline`);
   await app.capture("medications-marked");
@@ -95,4 +106,33 @@ test("track: with records", async ({ app }) => {
   await app.capture("medications-dose-form");
   await app.press(t("save"));
   await app.capture("medications-second-dose");
+});
+
+test("dose card on Today", async ({ app }) => {
+  await app.open("/", "week");
+  await app.page
+    .getByRole("heading", { name: app.t("medications:today.title") })
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await app.capture("today-doses");
+});
+
+test("stopped medication", async ({ app }) => {
+  const { t } = app;
+  await app.open("/track?diary=medications", "week");
+  await app.press("Sertraline, 50 mg");
+  await app.press(t("edit"));
+  await app.press(t("delete"));
+  await app.capture("medications-delete");
+  await app.press(t("medications:delete.stopInstead"));
+  await app.capture("medications-stopped-detail");
+  await app.press(t("back"));
+  await app.capture("medications-stopped");
+});
+
+test("diaries with five years of data", async ({ app }) => {
+  await app.open("/track", "five-years");
+  for (const diary of ["sleep", "meals", "medications", "pacing"]) {
+    await selectDiary(app, diary);
+    await app.capture(`${diary}-five-years`);
+  }
 });
