@@ -11,13 +11,14 @@ export function PacingDay({ date, entries }) {
   const { t } = useTranslation("pacing");
   const { formatDuration } = useFormatters();
   const day = usePacingDay(date);
+  const formatTitle = (activity, minutes) => [activity, formatDuration(minutes)].join(" · ");
   return (
     <DaySection date={date}>
       <RowGroup>
         {entries.map(({ id, activity, minutes, effort, fatigueAfter, pain }) => (
           <ListRow
             key={id}
-            title={[activity, formatDuration(minutes)].join(" · ")}
+            title={formatTitle(activity, minutes)}
             subtitle={t("entryRatings", { effort, fatigue: fatigueAfter, pain })}
             onPress={() => router.navigate(`/pacing/${id}`)}
           />
