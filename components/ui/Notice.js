@@ -17,7 +17,7 @@ export function Notice({ tone = "calm", icon, title, message, actionLabel, onAct
         {title && <Typography variant="control">{title}</Typography>}
         {message && <Typography tone={title ? "textBody" : "textStrong"}>{message}</Typography>}
         {actionLabel && (
-          <Touchable aria-label={actionLabel} className="justify-center" onPress={onAction}>
+          <Touchable aria-label={actionLabel} className="justify-center py-3" onPress={onAction}>
             <Typography variant="control" tone={tone}>
               {actionLabel}
             </Typography>

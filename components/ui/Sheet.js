@@ -98,7 +98,7 @@ export function Sheet({ title, onClose, children }) {
       >
         <View role="dialog" aria-modal aria-label={title} className="gap-3">
           <View className="flex-row items-center gap-3">
-            <Typography variant="prompt" role="heading" className="flex-1">
+            <Typography variant="prompt" role="heading" className="min-w-0 flex-1">
               {title}
             </Typography>
             <IconButton icon={X} label={t("close")} onPress={() => onClose()} />
