@@ -1,7 +1,7 @@
 import Eye from "lucide-react-native/icons/eye";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { BackupPreview } from "../components/backup/BackupPreview";
+import { BackupContents } from "../components/backup/BackupContents";
 import { FileChoiceView } from "../components/backup/FileChoiceView";
 import { parseBackupFile } from "../dataTransfer/backup/parseBackupFile";
 import { useFileImport } from "../hooks/backup/useFileImport";
@@ -16,6 +16,6 @@ export default function RestoreScreen() {
   const fileImport = useFileImport(parseBackupFile);
   const { result, fileName, chooseFile } = fileImport;
   if (result)
-    return <BackupPreview backup={result} fileName={fileName} onChooseFile={chooseFile} />;
+    return <BackupContents backup={result} fileName={fileName} onChooseFile={chooseFile} />;
   return <FileChoiceView fileImport={fileImport} keyPrefix="backup:restore." points={POINTS} />;
 }

@@ -125,9 +125,9 @@ export function createDatabase({ keyValueStorage, createId }) {
   return {
     stage,
     flush: queue.flush,
-    load: () => queue.runExclusive(load),
+    load: () => queue.enqueueTask(load),
     /** Stores `snapshot` in place of all data, or rejects and leaves the stored data unchanged. */
-    replaceAll: (options) => queue.runExclusive(() => replaceAll(options)),
-    deleteAll: (options) => queue.runExclusive(() => deleteAll(options)),
+    replaceAll: (options) => queue.enqueueTask(() => replaceAll(options)),
+    deleteAll: (options) => queue.enqueueTask(() => deleteAll(options)),
   };
 }

@@ -16,7 +16,7 @@ export function createWriteQueue(keyValueStorage) {
   let lastTask = Promise.resolve();
 
   /** Runs `task` after every earlier task has settled. */
-  function runExclusive(task) {
+  function enqueueTask(task) {
     const result = lastTask.then(task);
     lastTask = result.catch(() => {});
     return result;
@@ -52,9 +52,9 @@ export function createWriteQueue(keyValueStorage) {
   }
 
   return {
-    runExclusive,
+    enqueueTask,
     stage,
     discardPending: () => pendingByKey.clear(),
-    flush: () => runExclusive(writePendingValues),
+    flush: () => enqueueTask(writePendingValues),
   };
 }

@@ -2,7 +2,7 @@ import { putDocument, putRecord } from "./changes";
 import { createHabitRecord } from "./habits";
 
 /** `habitValues` is null when the user skipped the first habit. */
-export function completeOnboarding(store, habitValues) {
+export function saveOnboardingResult(store, habitValues) {
   const habitChanges = habitValues
     ? [putRecord("habits", createHabitRecord(store, habitValues))]
     : [];

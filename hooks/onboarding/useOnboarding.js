@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useStore } from "../../context/RuntimeContext";
 import { habitFormSchema } from "../../domain/habits/schemas";
 import { EMPTY_HABIT_VALUES } from "../../domain/habits/templates";
-import { completeOnboarding } from "../../store/onboarding";
+import { saveOnboardingResult } from "../../store/onboarding";
 import { deleteRecord } from "../../store/records";
 import { useDraftForm } from "../forms/useDraftForm";
 import { useBackHandler } from "../useBackHandler";
@@ -49,7 +49,7 @@ export function useOnboarding() {
     },
     finish() {
       if (store.getState().settings.onboarded) return;
-      completeOnboarding(store, habitValues);
+      saveOnboardingResult(store, habitValues);
       deleteRecord(store, "drafts", DRAFT_KEY);
     },
   };

@@ -9,7 +9,7 @@ import { InsightsIntroduction } from "../../../components/insights/InsightsIntro
 import { ScreenerTrendCards } from "../../../components/insights/ScreenerTrendCards";
 import { TimeSeriesCard } from "../../../components/insights/TimeSeriesCard";
 import { VotesCard } from "../../../components/insights/VotesCard";
-import { WeeklyReviewCard } from "../../../components/insights/WeeklyReviewCard";
+import { WeekSummaryCard } from "../../../components/insights/WeekSummaryCard";
 import { Button } from "../../../components/ui/Button";
 import { ScreenLayout } from "../../../components/ui/ScreenLayout";
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
@@ -27,7 +27,7 @@ function SummaryCards({ insights, options, updateOptions }) {
         monthsAgo={options.monthsAgo}
         onChange={(monthsAgo) => updateOptions({ monthsAgo })}
       />
-      <WeeklyReviewCard
+      <WeekSummaryCard
         review={insights.weeklyReview}
         firstActiveDate={insights.heatmap.firstActiveDate}
         weeksAgo={options.weeksAgo}

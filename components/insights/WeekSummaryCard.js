@@ -28,7 +28,7 @@ function RecordCounts({ recordCounts }) {
 }
 
 /** Lists only what was recorded: it has no total to reach and no comparison with another week. */
-export function WeeklyReviewCard({ review, firstActiveDate, weeksAgo, onChange }) {
+export function WeekSummaryCard({ review, firstActiveDate, weeksAgo, onChange }) {
   const { t } = useTranslation("insights");
   const { formatDate } = useFormatters();
   const { startDate, endDate, activeDayCount, mostLoggedHabit, recordCounts } = review;

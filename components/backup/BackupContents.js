@@ -46,7 +46,7 @@ function RecordCounts({ counts, hasCurrentRecords }) {
   );
 }
 
-export function BackupPreview({ backup, fileName, onChooseFile }) {
+export function BackupContents({ backup, fileName, onChooseFile }) {
   const { t } = useTranslation("backup");
   const { formatDate, formatTimestampTime } = useFormatters();
   const timeZone = useSelector((state) => state.timeZone);
