@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast } from "sonner-native";
 import { useTheme } from "../../context/ThemeContext";
 import { PAGE_INSET, RADIUS } from "../../design/theme";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { IconButton } from "./IconButton";
 import { Typography } from "./Typography";
 
@@ -53,6 +54,7 @@ export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
   const handleBackPress = useEffectEvent(() => {
@@ -98,7 +100,11 @@ export function Sheet({ title, onClose, children }) {
       >
         <View role="dialog" aria-modal aria-label={title} className="gap-3">
           <View className="flex-row items-center gap-3">
-            <Typography variant="prompt" role="heading" className="min-w-0 flex-1">
+            <Typography
+              variant={isCompact ? "heading" : "prompt"}
+              role="heading"
+              className="min-w-0 flex-1"
+            >
               {title}
             </Typography>
             <IconButton icon={X} label={t("close")} onPress={() => onClose()} />
